@@ -42,7 +42,7 @@ export function overlap(a: TripDates, b: TripDates): boolean {
 /** Each month that the dates touch, as YYYY-MM. */
 export function monthsOf({ departDate, returnDate }: TripDates): string[] {
   const months = [];
-  for (let day = departDate; day.slice(0, 7) <= returnDate; ) {
+  for (let day = departDate; day.slice(0, 7) <= returnDate;) {
     const month = day.slice(0, 7);
     months.push(month);
     if (returnDate.startsWith(month)) break;

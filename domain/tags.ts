@@ -59,5 +59,7 @@ export function tagMismatch(expected: string, reading: TagReading) {
 /** A code can hold kilobytes, and a message has room for a line. */
 export function excerpt(value: string): string {
   const characters = [...value];
-  return characters.length > 80 ? `${characters.slice(0, 80).join('')}…` : value;
+  return characters.length > 80
+    ? `${characters.slice(0, 80).join('')}…`
+    : value;
 }

@@ -35,11 +35,13 @@ export interface CameraFeedProps {
   onError: () => void;
 }
 
+export type CameraAccess = 'granted' | 'denied' | 'unasked';
+
 export interface Camera {
   /** Prompts if the system still allows that, and says if access is granted. */
   requestAccess: () => Promise<boolean>;
-  /** Never prompts. */
-  hasAccess: () => Promise<boolean>;
+  /** Never prompts. Access is `unasked` while the system would still prompt. */
+  checkAccess: () => Promise<CameraAccess>;
   /** The live picture, filling its parent. The app draws the controls. */
   Feed: ComponentType<CameraFeedProps>;
 }

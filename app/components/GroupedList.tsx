@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { layout } from '@app/theme/metrics';
+
+import { Card, GroupHeader } from './Group';
+
+interface Cell {
+  key: string;
+  title?: string;
+  isFirst: boolean;
+  isLast: boolean;
+  render: () => ReactElement;
+}
+
+interface ListGroup<Item> {
+  title?: string;
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  render: (item: Item) => ReactElement;
+}
+
+/** One card of a <GroupedList>. Its rows are built only as they come into view. */
+export function listGroup<Item>({
+  title,
+  items,
+  keyOf,
+  render,
+}: ListGroup<Item>): Cell[] {
+  return items.map((item, index) => ({
+    key: keyOf(item),
+    title,
+    isFirst: index === 0,
+    isLast: index === items.length - 1,
+    render: () => render(item),
+  }));
+}
+
+export const byId = ({ id }: { id: string }) => id;
+
+interface Props {
+  groups: Cell[][];
+  header?: ReactElement;
+  footer?: ReactElement;
+  empty?: ReactElement;
+  onEndReached?: () => void;
+}
+
+const renderCell = ({ item }: { item: Cell }) => (
+  <>
+    {item.isFirst && <GroupHeader title={item.title} />}
+    <Card isFirst={item.isFirst} isLast={item.isLast}>
+      {item.render()}
+    </Card>
+  </>
+);
+
+/** Grouped cards for lists of any length. */
+export function GroupedList({
+  groups,
+  header,
+  footer,
+  empty,
+  onEndReached,
+}: Props) {
+  return (
+    <FlatList
+      data={groups.flat()}
+      renderItem={renderCell}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty && <View style={styles.empty}>{empty}</View>}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      initialNumToRender={10}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      tabIndex={0}
+      // Clipping would detach the search box, and so close the keyboard, on Android.
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[layout.column, styles.content]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: 24 },
+  empty: { paddingTop: 32 },
+});

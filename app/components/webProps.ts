@@ -1,0 +1,9 @@
+interface WebProps {
+  'aria-level'?: number;
+  'aria-invalid'?: boolean;
+  'aria-pressed'?: boolean;
+  inert?: boolean;
+}
+
+/** Accessibility props that only React Native's web renderer knows. Phones ignore them. */
+export const webProps = (props: WebProps): object => props;

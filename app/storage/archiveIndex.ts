@@ -1,0 +1,99 @@
+import { z } from 'zod';
+
+import type { ArchiveQuery } from '@domain/archive';
+import { monthsOf, type TripDates } from '@domain/dates';
+import { groupBy } from '@domain/groupBy';
+import type { Archived, RecordOf } from '@domain/records';
+
+import { keyOf, type Manifest, pageNumbers } from './manifest';
+import { decode, type KeyValueStore } from './values';
+
+// For each case and each month, one key lists the pages worth reading. An index
+// only saves time: a damaged one is left alone, and stands for every page.
+
+const indexSchema = z.array(z.int().min(1));
+
+const caseLabel = (caseId: string) => `case.${caseId}`;
+const monthLabels = (dates: TripDates) =>
+  monthsOf(dates).map(month => `month.${month}`);
+
+export function archiveIndex(
+  store: KeyValueStore,
+  manifest: Manifest,
+  collection: Archived,
+) {
+  const allPages = () => pageNumbers(manifest, collection);
+
+  const indexKey = (label: string) => keyOf(manifest, collection, label);
+
+  /** Fetches the indexes in one call, and gives a way to look each up. */
+  async function read(labels: string[]) {
+    const values =
+      labels.length > 0 ? await store.getMany(labels.map(indexKey)) : {};
+    return (label: string) =>
+      decode(indexSchema, values[indexKey(label)] ?? '[]');
+  }
+
+  async function pagesUnder(labels: string[]): Promise<number[]> {
+    const listedUnder = await read(labels);
+    const pages = labels.flatMap(label => listedUnder(label) ?? allPages());
+    return [...new Set(pages)].sort((a, b) => a - b);
+  }
+
+  function pagesBetween(from = '', to = '9999'): Promise<number[]> {
+    if (!manifest.span) return Promise.resolve([]);
+    const { departDate, returnDate } = manifest.span;
+    return pagesUnder(
+      monthLabels({
+        departDate: from > departDate ? from : departDate,
+        returnDate: to < returnDate ? to : returnDate,
+      }),
+    );
+  }
+
+  return {
+    /** The pages that may hold an answer, oldest first. */
+    async lookUp({ caseId, from, to }: ArchiveQuery): Promise<number[]> {
+      const ofCase = caseId ? await pagesUnder([caseLabel(caseId)]) : undefined;
+      if (collection !== 'closedRentals' || !(from ?? to))
+        return ofCase ?? allPages();
+      const ofDates = await pagesBetween(from, to);
+      const allowed = new Set(ofCase ?? ofDates);
+      return ofDates.filter(page => allowed.has(page));
+    },
+
+    /** The index values to write, now that these records lie on these pages. */
+    async entriesFor(placed: [row: RecordOf<Archived>, pageNumber: number][]) {
+      const mentions = placed.flatMap(([row, page]) =>
+        [
+          caseLabel(row.caseId),
+          ...('departDate' in row ? monthLabels(row) : []),
+        ].map(label => ({ label, page })),
+      );
+      const byLabel = groupBy(mentions, ({ label }) => label);
+      const listedUnder = await read([...byLabel.keys()]);
+      const entries: Record<string, string> = {};
+      for (const [label, own] of byLabel) {
+        const listed = listedUnder(label);
+        const fresh = new Set(
+          own.map(({ page }) => page).filter(page => !listed?.includes(page)),
+        );
+        if (listed && fresh.size > 0)
+          entries[indexKey(label)] = JSON.stringify([...listed, ...fresh]);
+      }
+      return entries;
+    },
+  };
+}
+
+export function widenSpan(
+  span: TripDates | null,
+  { departDate, returnDate }: TripDates,
+): TripDates {
+  return {
+    departDate:
+      span && span.departDate < departDate ? span.departDate : departDate,
+    returnDate:
+      span && span.returnDate > returnDate ? span.returnDate : returnDate,
+  };
+}

@@ -1,0 +1,56 @@
+import type { Day } from './dates';
+import type { Id } from './fields';
+import type { Archived, RecordOf } from './records';
+import type { ClosedRental } from './rental';
+
+/** The dates select rentals that were under way on any day between them. */
+export interface ArchiveQuery {
+  caseId?: Id;
+  from?: Day;
+  to?: Day;
+  oldestFirst?: boolean;
+}
+
+export interface Batch<Row> {
+  rows: Row[];
+  /** Stored pages that were passed over because they could not be read. */
+  damagedPages: number;
+  /** How much of the query has been answered, from 0 to 1. */
+  progress: number;
+}
+
+/** Reads past records a batch at a time, the latest first unless told. */
+export type ReadArchive = <C extends Archived>(
+  collection: C,
+  query: ArchiveQuery,
+) => AsyncGenerator<Batch<RecordOf<C>>, void>;
+
+/** Enough to find a closed rental without reading the whole archive. */
+export interface RentalLocator {
+  id: Id;
+  caseId: Id;
+  departDate?: Day;
+}
+
+export async function findClosedRental(
+  readArchive: ReadArchive,
+  { id, caseId, departDate }: RentalLocator,
+): Promise<ClosedRental | undefined> {
+  const query = { caseId, from: departDate, to: departDate };
+  for await (const { rows } of readArchive('closedRentals', query)) {
+    const found = rows.find(rental => rental.id === id);
+    if (found) return found;
+  }
+  return undefined;
+}
+
+export function answersQuery(
+  record: RecordOf<Archived>,
+  { caseId, from, to }: ArchiveQuery,
+): boolean {
+  if (caseId && record.caseId !== caseId) return false;
+  if (!('departDate' in record)) return true;
+  return (
+    (!from || from <= record.returnDate) && (!to || record.departDate <= to)
+  );
+}

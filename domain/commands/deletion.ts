@@ -1,0 +1,125 @@
+import { findClosedRental, type RentalLocator } from '../archive';
+import { add, type Change, remove, update } from '../changes';
+import type { Id } from '../fields';
+import { bookingsOf, historyOf, holdsOf } from '../lookups';
+import type { Records } from '../records';
+import type { Rental } from '../rental';
+import { accept, type Context, type Outcome, refuse } from './command';
+import { refuseAsStale } from './history';
+
+export function whyRentalMustStay(rental: Rental): string | undefined {
+  if (rental.status !== 'handed_out') return undefined;
+  return `${rental.traveller} still has ${rental.caseTerms.tag}. A rental that is handed out can’t be deleted until it is returned.`;
+}
+
+export function whyCaseMustStay(
+  records: Records,
+  caseId: Id,
+): string | undefined {
+  const [booking] = bookingsOf(records, caseId);
+  if (booking)
+    return `This case can’t be deleted while the rental of ${booking.traveller} is open.`;
+  if (holdsOf(records, caseId).length > 0)
+    return 'This case can’t be deleted while it is on hold.';
+  return undefined;
+}
+
+export async function deleteRental(
+  records: Records,
+  rentalId: Id,
+  context: Context,
+): Promise<Outcome> {
+  const rental = records.rentals.get(rentalId);
+  if (!rental) return refuseAsStale(rental);
+  const reason = whyRentalMustStay(rental);
+  if (reason) return refuse(reason);
+  return accept(
+    remove('rentals', rental),
+    historyOf(records, rentalId).map(event => remove('events', event)),
+    await detachHolds(records, rental, context),
+  );
+}
+
+export async function deleteClosedRental(
+  records: Records,
+  locator: RentalLocator,
+  context: Context,
+): Promise<Outcome> {
+  const rental = await findClosedRental(context.readArchive, locator);
+  if (!rental) return refuse('This rental has already been deleted.');
+  return accept(
+    remove('closedRentals', rental),
+    await detachHolds(records, rental, context),
+  );
+}
+
+export async function deleteCase(
+  records: Records,
+  caseId: Id,
+  context: Context,
+): Promise<Outcome> {
+  const suitcase = records.cases.get(caseId);
+  if (!suitcase) return refuse('This case has already been deleted.');
+  const reason = whyCaseMustStay(records, caseId);
+  if (reason) return refuse(reason);
+
+  for await (const { rows } of context.readArchive('closedRentals', {
+    caseId,
+  })) {
+    if (rows.length === 0) continue;
+    return accept(
+      remove('cases', suitcase),
+      add('deletedCases', { id: caseId, tag: suitcase.tag }),
+    );
+  }
+  return accept(remove('cases', suitcase));
+}
+
+/** A hold belongs to its case and stays, but forgets the rental and the traveller. */
+async function detachHolds(
+  records: Records,
+  rental: Rental,
+  context: Context,
+): Promise<Change[]> {
+  const { id, caseId, traveller } = rental;
+  if (caseId === null) return [];
+
+  const changes = holdsOf(records, caseId)
+    .filter(hold => hold.rentalId === id)
+    .map(hold =>
+      update('holds', {
+        ...hold,
+        rentalId: null,
+        reason: withoutName(hold.reason, traveller),
+      }),
+    );
+  for await (const { rows } of context.readArchive('releasedHolds', {
+    caseId,
+  })) {
+    for (const hold of rows.filter(({ rentalId }) => rentalId === id)) {
+      changes.push(
+        update('releasedHolds', {
+          ...hold,
+          rentalId: null,
+          reason: withoutName(hold.reason, traveller),
+          releaseNote: withoutName(hold.releaseNote, traveller),
+        }),
+      );
+    }
+  }
+  return changes;
+}
+
+/** Strikes out the name, but not where it is part of a word: Li stays in "Lid". */
+function withoutName(note: string, name: string): string {
+  const literal = name.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  // A lone name may also be a word, as in "will not close", so its case counts.
+  const flags = name.includes(' ') ? 'gi' : 'g';
+  const isLetter = (character = '') =>
+    character.toLowerCase() !== character.toUpperCase();
+  return note.replace(new RegExp(literal, flags), (found, start: number) =>
+    isLetter(note[start - 1]) || isLetter(note[start + found.length])
+      ? found
+      : '…',
+  );
+}
