@@ -6,6 +6,7 @@ const untranspiled = [
   '@react-navigation',
   '@reduxjs',
   '@exodus',
+  '@dr.pogodin',
   'immer',
   'react-redux',
 ];
