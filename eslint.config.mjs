@@ -7,6 +7,8 @@ import importSort from 'eslint-plugin-simple-import-sort';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
+import { hermesLint } from './scripts/hermesLint.mjs';
+
 const deviceLibraries = {
   group: [
     'react-native-vision-camera*',
@@ -38,6 +40,7 @@ export default defineConfig(
   globalIgnores(['android', 'ios', 'dist', 'coverage', 'test-results']),
   js.configs.recommended,
   typescript.configs.strict,
+  hermesLint,
   {
     plugins: { 'import-x': importX, 'import-sort': importSort },
     languageOptions: { globals: globals.node },
