@@ -51,7 +51,8 @@ function buildBundle(platform) {
     `--assets-dest=${folder}`,
   );
 
-  const { sources } = JSON.parse(readFileSync(`${bundle}.map`, 'utf8'));
+  const { sections } = JSON.parse(readFileSync(`${bundle}.map`, 'utf8'));
+  const sources = sections.flatMap(({ map }) => map.sources);
   failOn(
     sources
       .map(source => relative('.', source))
