@@ -7,7 +7,7 @@ import {
 
 import { newId } from '../newId';
 
-export interface TemporaryFile {
+interface TemporaryFile {
   path: string;
   discard: () => Promise<void>;
 }

@@ -15,11 +15,6 @@ import {
 } from './nativeCamera';
 import { putTemporary, temporaryFiles } from './nativeFileSystem';
 
-jest.mock(
-  'react-native-nitro-modules',
-  () => jest.requireActual('./nativeCamera').nitro,
-);
-
 describe('access', () => {
   const prompt = cameraFactory.requestCameraPermission;
 

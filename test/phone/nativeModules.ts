@@ -3,13 +3,18 @@
 
 import { NativeModules } from 'react-native';
 
+import { nitro } from './nativeCamera';
 import { nativeFileSystem } from './nativeFileSystem';
+
+jest.doMock('react-native-nitro-modules', () => nitro);
 
 Object.assign(NativeModules, {
   BarcodeScanning: { scan: jest.fn() },
   HtmlToPdf: { convert: jest.fn() },
   ImagePicker: { launchImageLibrary: jest.fn() },
   ReactNativeFs: nativeFileSystem,
+  RNAsyncStorage: { getKeys: async () => [], getValues: jest.fn() },
+  RNBootSplash: { hide: jest.fn(async () => true) },
   RNCDatePicker: { open: jest.fn() },
   RNCMaterialDatePicker: {},
   RNCMaterialTimePicker: {},
