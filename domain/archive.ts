@@ -44,12 +44,31 @@ export async function findClosedRental(
   return undefined;
 }
 
+export async function hasClosedRentals(
+  readArchive: ReadArchive,
+  caseId: Id,
+): Promise<boolean> {
+  for await (const { rows } of readArchive('closedRentals', { caseId })) {
+    if (rows.length > 0) return true;
+  }
+  return false;
+}
+
+export async function releasedHoldsOf(readArchive: ReadArchive, caseId: Id) {
+  const holds = [];
+  for await (const { rows } of readArchive('releasedHolds', { caseId })) {
+    holds.push(...rows);
+  }
+  return holds;
+}
+
 export function answersQuery(
   record: RecordOf<Archived>,
   { caseId, from, to }: ArchiveQuery,
 ): boolean {
   if (caseId && record.caseId !== caseId) return false;
   if (!('departDate' in record)) return true;
+  if (from && to && to < from) return false;
   return (
     (!from || from <= record.returnDate) && (!to || record.departDate <= to)
   );

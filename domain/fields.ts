@@ -45,6 +45,13 @@ export const tagSchema = z
     'The tag holds an invisible control or zero-width character. Type it again.',
   );
 
+export const manualEntrySchema = z
+  .object({ tag: tagSchema, repeat: z.string().trim().normalize('NFC') })
+  .refine(({ tag, repeat }) => tag === repeat, {
+    path: ['repeat'],
+    error: 'The two entries must be identical. Check both against the case.',
+  });
+
 interface NumberRule {
   min: number;
   max: number;

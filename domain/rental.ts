@@ -12,7 +12,7 @@ import {
   wholeNumber,
 } from './fields';
 import { inspectionSchema } from './inspection';
-import { moneySchema } from './money';
+import { estimatedTotal, type Money, moneySchema } from './money';
 
 export const STATUSES = [
   'draft',
@@ -154,3 +154,15 @@ export const ENDING_NAMES = {
   exception: 'Exception',
   lost: 'Lost or unreadable',
 };
+
+export function routeNeeds({ needCabin, needRough }: Journey): string[] {
+  return [
+    ...(needCabin ? ['Cabin only'] : []),
+    ...(needRough ? ['Rough route'] : []),
+  ];
+}
+
+/** The estimate for the days booked, at the rate that the case had then. */
+export function bookedTotal(rental: Booking | ClosedRental): Money {
+  return estimatedTotal(rental.caseTerms.dailyRate, tripLength(rental));
+}

@@ -1,6 +1,13 @@
 export const TAG_FORMATS = ['qr', 'data-matrix', 'aztec', 'code-128'] as const;
 export type TagFormat = (typeof TAG_FORMATS)[number];
 
+export const FORMAT_NAMES: Record<TagFormat, string> = {
+  qr: 'QR',
+  'data-matrix': 'Data Matrix',
+  aztec: 'Aztec',
+  'code-128': 'Code 128',
+};
+
 /** One code as a reader saw it. */
 export interface Code {
   format: TagFormat | 'unsupported';
@@ -35,6 +42,12 @@ const READER_PREFIX: Record<TagFormat, RegExp> = {
   aztec: /^\]z[\dA-C]/,
   'code-128': /^\]C\d/,
 };
+
+/** What a hardware scanner typed, which does not say what format it read. */
+export function withoutReaderPrefix(typed: string): string {
+  const prefix = Object.values(READER_PREFIX).find(each => each.test(typed));
+  return prefix ? typed.replace(prefix, '') : typed;
+}
 
 /** The different codes in one picture, without the reader's own framing. */
 export function distinctCodes(codes: Code[]): Code[] {

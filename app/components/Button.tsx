@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { layout, ROW_HEIGHT } from '@app/theme/metrics';
 import { type Tone, usePalette } from '@app/theme/palette';
@@ -17,7 +17,8 @@ export interface Action {
   disabled?: boolean;
 }
 
-interface Props extends Action, Pick<TappableProps, 'aria-label'> {
+interface Props
+  extends Action, Pick<TappableProps, 'aria-label' | 'accessibilityHint'> {
   kind?: 'filled' | 'tinted' | 'plain';
   small?: boolean;
 }
@@ -64,6 +65,7 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 export function IconButton({
   label,
   icon,
+  tone = 'accent',
   badge = 0,
   ...props
 }: Action & { icon: IconName; badge?: number }) {
@@ -75,7 +77,7 @@ export function IconButton({
       accessibilityHint={badge > 0 ? `${badge} open` : undefined}
       style={layout.centred}
     >
-      <Icon name={icon} size={26} colour="accent" />
+      <Icon name={icon} size={26} colour={tone} />
       {badge > 0 && (
         <View aria-hidden style={[styles.badge, { backgroundColor }]}>
           <Text

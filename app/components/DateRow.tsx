@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Day, formatWeekday } from '@domain/dates';
@@ -13,15 +12,14 @@ interface Props {
   label: string;
   value: Day | null;
   onChange: (day: Day) => void;
-  end?: ReactNode;
 }
 
-export function DateRow({ label, value, onChange, end }: Props) {
+export function DateRow({ label, value, onChange }: Props) {
   const { DatePicker } = useServices();
   const today = useToday();
   const backgroundColor = usePalette().tint.secondary;
   return (
-    <Row title={label} end={end}>
+    <Row title={label}>
       <DatePicker label={label} value={value} today={today} onChange={onChange}>
         <View style={[styles.date, { backgroundColor }]}>
           <Text colour={value ? 'text' : 'secondary'}>

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { MARGIN } from '@app/theme/metrics';
 import type { Tone } from '@app/theme/palette';

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, TOUCH_TARGET } from '@app/theme/metrics';
@@ -32,7 +32,6 @@ export function Frame({
   return (
     // Android draws edge to edge and no longer resizes for the keyboard, so both platforms pad.
     <KeyboardAvoidingView
-      role="main"
       behavior="padding"
       keyboardVerticalOffset={-bottom}
       style={[

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { layout, MARGIN, RADIUS, TOUCH_TARGET } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/palette';
 
+import type { Action } from './Button';
+import { Tappable } from './Tappable';
 import { Heading, Text } from './Text';
 
 interface CardProps {
@@ -62,6 +64,20 @@ export function GroupHeader({ title, accessory }: HeaderProps) {
   );
 }
 
+/** A text button for a header, on the baseline of its title. */
+export function HeaderAction({
+  label,
+  ...props
+}: Omit<Action, 'icon' | 'tone'>) {
+  return (
+    <Tappable {...props} style={styles.action}>
+      <Text variant="label" colour="accent">
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
 export interface GroupProps
   extends HeaderProps, Pick<CardProps, 'children' | 'padded'> {
   footnote?: string;
@@ -97,5 +113,10 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   title: { paddingTop: 12, paddingBottom: 7 },
+  action: {
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    paddingBottom: 6,
+  },
   footnote: { paddingHorizontal: MARGIN, paddingTop: 7 },
 });

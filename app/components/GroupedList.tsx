@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
+import { formatCount } from '@domain/plural';
 import { layout } from '@app/theme/metrics';
 
 import { Card, GroupHeader } from './Group';
@@ -15,6 +16,8 @@ interface Cell {
 
 interface ListGroup<Item> {
   title?: string;
+  /** Follows the title. The number of items, unless there are more to come. */
+  count?: string;
   items: readonly Item[];
   keyOf: (item: Item) => string;
   render: (item: Item) => ReactElement;
@@ -24,12 +27,14 @@ interface ListGroup<Item> {
 export function listGroup<Item>({
   title,
   items,
+  count = formatCount(items.length),
   keyOf,
   render,
 }: ListGroup<Item>): Cell[] {
+  const counted = title && `${title} · ${count}`;
   return items.map((item, index) => ({
     key: keyOf(item),
-    title,
+    title: counted,
     isFirst: index === 0,
     isLast: index === items.length - 1,
     render: () => render(item),

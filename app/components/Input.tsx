@@ -1,5 +1,5 @@
-import type { ComponentProps } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+import type { ComponentProps } from 'react';
 
 import { TOUCH_TARGET } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/palette';

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { MARGIN, ROW_HEIGHT } from '@app/theme/metrics';
 import { type Colour, type Tone, usePalette } from '@app/theme/palette';

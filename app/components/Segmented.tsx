@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@app/theme/metrics';
 import { type Tone, usePalette } from '@app/theme/palette';
 
+import { Row } from './Row';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -20,6 +21,8 @@ interface Props<Value> {
   value: Value | undefined;
   onChange: (value: Value) => void;
   disabled?: boolean;
+  /** Alone in a card, it needs no track of its own. */
+  fillsCard?: boolean;
 }
 
 export function Segmented<Value>({
@@ -28,13 +31,17 @@ export function Segmented<Value>({
   value,
   onChange,
   disabled,
+  fillsCard,
 }: Props<Value>) {
   const palette = usePalette();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: palette.tint.secondary }]}
+      style={[
+        styles.track,
+        !fillsCard && { backgroundColor: palette.tint.secondary },
+      ]}
     >
       {segments.map(({ tone = 'accent', ...segment }) => {
         const isChosen = segment.value === value;
@@ -68,16 +75,31 @@ export function Segmented<Value>({
   );
 }
 
+/** Segments at the full width of a row, under their label. */
+export function SegmentedRow<Value>(props: Props<Value>) {
+  return (
+    <Row
+      title={props.label}
+      below={
+        <View style={styles.inRow}>
+          <Segmented {...props} />
+        </View>
+      }
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    minWidth: 124,
     maxWidth: '100%',
     borderRadius: RADIUS,
   },
+  inRow: { marginTop: -4, marginBottom: 12 },
   segment: {
     flexGrow: 1,
-    minWidth: 56,
     paddingHorizontal: 2,
     borderRadius: RADIUS,
     borderWidth: 1.5,

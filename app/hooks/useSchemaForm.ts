@@ -14,9 +14,11 @@ export type FormOf<Schema extends z.ZodType<unknown, FieldValues>> =
 export function useSchemaForm<Typed extends FieldValues, Parsed>(
   schema: z.ZodType<Parsed, Typed>,
   defaultValues: NoInfer<DefaultValues<Typed>>,
+  mode: 'onSubmit' | 'onChange' = 'onSubmit',
 ) {
   return useForm<Typed, unknown, Parsed>({
     resolver: zodResolver(schema),
     defaultValues,
+    mode,
   });
 }

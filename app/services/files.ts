@@ -32,3 +32,6 @@ export interface Files {
   save: (file: OutgoingFile) => Promise<boolean>;
   print: (printout: Printout) => Promise<void>;
 }
+
+/** A file that can't be used. The message says why, and what to do. */
+export class BadFile extends Error {}

@@ -13,16 +13,19 @@ import type { Thunk } from './createStore';
 
 const { loaded, loadFailed, saved } = counterSlice.actions;
 
+/** Answers whether the records could be opened. */
 export const loadRecords =
-  (): Thunk<void> =>
+  (): Thunk<boolean> =>
   (dispatch, _, { repository, inTurn }) =>
     inTurn(async () => {
       try {
         dispatch(loaded(await repository.load()));
+        return true;
       } catch (error) {
         const why = error instanceof UnreadableRecords ? error.why : 'failed';
         const detail = error instanceof Error ? error.message : String(error);
         dispatch(loadFailed({ why, detail }));
+        return false;
       }
     });
 

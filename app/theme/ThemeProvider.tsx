@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
+import type { ReactNode } from 'react';
 import {
   configureFonts,
   MD3DarkTheme,
   MD3LightTheme,
   type MD3Theme,
-  ThemeProvider as PaperTheme,
+  PaperProvider,
 } from 'react-native-paper';
 
 import { DARK, LIGHT, type Palette, PaletteContext } from './palette';
@@ -44,9 +44,9 @@ export function ThemeProvider({
   return (
     <PaletteContext value={dark ? DARK : LIGHT}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      <PaperTheme theme={dark ? DARK_PAPER : LIGHT_PAPER}>
+      <PaperProvider theme={dark ? DARK_PAPER : LIGHT_PAPER}>
         {children}
-      </PaperTheme>
+      </PaperProvider>
     </PaletteContext>
   );
 }

@@ -19,9 +19,9 @@ export interface CaseEdit {
 
 function refuseTag(records: Records, id: Id, tag: string): Refusal | undefined {
   const owner = caseWithTag(records, tag);
-  if (owner && owner.id !== id) return refuse('Tag already in use.', 'tag');
+  if (owner && owner.id !== id) return refuse('Tag already in use.');
   if (holderOf(records, id) && records.cases.get(id)?.tag !== tag) {
-    return refuse('The tag can’t be changed while the case is out.', 'tag');
+    return refuse('The tag can’t be changed while the case is out.');
   }
   return undefined;
 }

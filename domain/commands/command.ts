@@ -15,8 +15,6 @@ export interface Refusal {
   ok: false;
   /** A sentence for the clerk. */
   reason: string;
-  /** The input at fault, when it is one field. */
-  field?: string;
 }
 
 export type Outcome = { ok: true; changes: Change[] } | Refusal;
@@ -32,8 +30,8 @@ export function accept(...changes: (Change | Change[])[]): Outcome {
   return { ok: true, changes: changes.flat() };
 }
 
-export function refuse(reason: string, field?: string): Refusal {
-  return { ok: false, reason, field };
+export function refuse(reason: string): Refusal {
+  return { ok: false, reason };
 }
 
 /**

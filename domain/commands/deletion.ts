@@ -1,4 +1,9 @@
-import { findClosedRental, type RentalLocator } from '../archive';
+import {
+  findClosedRental,
+  hasClosedRentals,
+  releasedHoldsOf,
+  type RentalLocator,
+} from '../archive';
 import { add, type Change, remove, update } from '../changes';
 import type { Id } from '../fields';
 import { bookingsOf, historyOf, holdsOf } from '../lookups';
@@ -63,51 +68,38 @@ export async function deleteCase(
   const reason = whyCaseMustStay(records, caseId);
   if (reason) return refuse(reason);
 
-  for await (const { rows } of context.readArchive('closedRentals', {
-    caseId,
-  })) {
-    if (rows.length === 0) continue;
-    return accept(
-      remove('cases', suitcase),
-      add('deletedCases', { id: caseId, tag: suitcase.tag }),
-    );
-  }
-  return accept(remove('cases', suitcase));
+  const pastHolds = await releasedHoldsOf(context.readArchive, caseId);
+  const wasRented = await hasClosedRentals(context.readArchive, caseId);
+  return accept(
+    remove('cases', suitcase),
+    pastHolds.map(hold => remove('releasedHolds', hold)),
+    wasRented ? add('deletedCases', { id: caseId, tag: suitcase.tag }) : [],
+  );
 }
 
 /** A hold belongs to its case and stays, but forgets the rental and the traveller. */
 async function detachHolds(
   records: Records,
-  rental: Rental,
+  { id, caseId, traveller }: Rental,
   context: Context,
 ): Promise<Change[]> {
-  const { id, caseId, traveller } = rental;
   if (caseId === null) return [];
-
-  const changes = holdsOf(records, caseId)
+  const holds = [
+    ...holdsOf(records, caseId),
+    ...(await releasedHoldsOf(context.readArchive, caseId)),
+  ];
+  return holds
     .filter(hold => hold.rentalId === id)
-    .map(hold =>
-      update('holds', {
-        ...hold,
+    .map(hold => {
+      const detached = {
         rentalId: null,
         reason: withoutName(hold.reason, traveller),
-      }),
-    );
-  for await (const { rows } of context.readArchive('releasedHolds', {
-    caseId,
-  })) {
-    for (const hold of rows.filter(({ rentalId }) => rentalId === id)) {
-      changes.push(
-        update('releasedHolds', {
-          ...hold,
-          rentalId: null,
-          reason: withoutName(hold.reason, traveller),
-          releaseNote: withoutName(hold.releaseNote, traveller),
-        }),
-      );
-    }
-  }
-  return changes;
+      };
+      if (hold.releaseNote === null)
+        return update('holds', { ...hold, ...detached });
+      const releaseNote = withoutName(hold.releaseNote, traveller);
+      return update('releasedHolds', { ...hold, ...detached, releaseNote });
+    });
 }
 
 /** Strikes out the name, but not where it is part of a word: Li stays in "Lid". */

@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
 
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { MARGIN } from '@app/theme/metrics';

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { layout, RADIUS, TOUCH_TARGET } from '@app/theme/metrics';

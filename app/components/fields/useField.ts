@@ -1,11 +1,11 @@
 import { type ComponentRef, use, useImperativeHandle, useRef } from 'react';
-import type { TextInput } from 'react-native';
 import {
   type FieldPath,
   type FieldValues,
   useController,
   type UseFormReturn,
 } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 
 import { RevealContext, type ViewRef } from '../ScrollBody';
 import { webProps } from '../webProps';

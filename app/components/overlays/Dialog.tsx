@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { Dialog as PaperDialog } from 'react-native-paper';
 
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
@@ -40,6 +40,7 @@ export function Dialog({
           <PaperDialog
             visible
             dismissable={!!onDismiss && !hasAutoFocus}
+            dismissableBackButton={!!onDismiss}
             onDismiss={onDismiss}
             style={styles.dialog}
           >
@@ -88,6 +89,6 @@ const styles = StyleSheet.create({
     borderRadius: 16,
     overflow: 'hidden',
   },
-  body: { paddingTop: 20, paddingBottom: 4 },
+  body: { paddingBottom: 4 },
   block: { gap: 6, paddingHorizontal: MARGIN, paddingBottom: MARGIN },
 });

@@ -11,6 +11,7 @@ import { layout, RADIUS } from '@app/theme/metrics';
 
 import { Meter } from '../Meter';
 import { Dialog, DialogBlock } from './Dialog';
+import { letScreenDraw } from './letScreenDraw';
 import { OverlayHost } from './Overlay';
 
 /** Takes how much is done, from 0 to 1. */
@@ -44,12 +45,15 @@ export function FeedbackHost({ children }: { children: ReactNode }) {
         AccessibilityInfo.announceForAccessibility(message);
         setToast(last => ({ message, count: (last?.count ?? 0) + 1 }));
       },
-      withProgress(title, work) {
+      async withProgress(title, work) {
         setPercent(0);
         setTask(title);
-        return work(done => setPercent(Math.floor(done * 100))).finally(() =>
-          setTask(undefined),
-        );
+        try {
+          await letScreenDraw();
+          return await work(done => setPercent(Math.floor(done * 100)));
+        } finally {
+          setTask(undefined);
+        }
       },
     }),
     [],

@@ -13,7 +13,8 @@ interface Props extends Pick<DialogProps, 'title' | 'message' | 'onDismiss'> {
     schema: z.ZodType<string, string>;
   };
   confirm: Omit<Action, 'onPress'>;
-  onConfirm: (note: string) => unknown;
+  /** Answers whether it was saved. If not, the dialog stays as it is. */
+  onConfirm: (note: string) => Promise<boolean>;
 }
 
 /** Confirms a step that needs a few words on record. */
@@ -24,7 +25,9 @@ export function NoteDialog({
   ...dialog
 }: Props) {
   const form = useSchemaForm(z.object({ note: schema }), { note: '' });
-  const submit = form.handleSubmit(({ note }) => onConfirm(note));
+  const submit = form.handleSubmit(async ({ note }) => {
+    if (await onConfirm(note)) dialog.onDismiss?.();
+  });
   return (
     <Dialog {...dialog} hasAutoFocus confirm={{ ...confirm, onPress: submit }}>
       <TextField form={form} name="note" {...field} multiline autoFocus />

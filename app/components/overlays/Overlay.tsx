@@ -10,7 +10,13 @@ import {
   useRef,
   useState,
 } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { layout } from '@app/theme/metrics';
@@ -40,6 +46,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       <OpenOverlays value={ids}>
         <Portal.Host>
           <View
+            role="main"
             collapsable={false}
             style={layout.fill}
             {...covered(ids.length > 0)}
@@ -87,6 +94,7 @@ function Layer({ label, onDismiss, hasAutoFocus, children }: Props) {
   }, [hasAutoFocus, isCovered]);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       dismiss();
       return true;

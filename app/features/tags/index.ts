@@ -1,0 +1,2 @@
+export { ScanButton, TagVerify } from './components/TagVerify';
+export { useTagCapture } from './useTagCapture';
