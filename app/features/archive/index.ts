@@ -1,0 +1,2 @@
+export { ArchiveCaseScreen } from './screens/ArchiveCaseScreen';
+export { ArchiveScreen } from './screens/ArchiveScreen';

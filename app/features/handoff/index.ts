@@ -1,0 +1,1 @@
+export { HandoffScreen } from './screens/HandoffScreen';

@@ -1,0 +1,2 @@
+export { IntakeScreen } from './screens/IntakeScreen';
+export { JourneysScreen } from './screens/JourneysScreen';

@@ -1,0 +1,1 @@
+export { MatcherScreen } from './screens/MatcherScreen';

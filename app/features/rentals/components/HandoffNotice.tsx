@@ -1,0 +1,27 @@
+import { describeObstacle, type Obstacle } from '@domain/availability';
+import type { Booking } from '@domain/rental';
+import { Notice } from '@app/components/Notice';
+import { useStack } from '@app/navigation/routes';
+
+/** Says why the booked case can't leave today, and offers another. */
+export function HandoffNotice({
+  booking,
+  obstacle,
+}: {
+  booking: Booking;
+  obstacle: Obstacle;
+}) {
+  const stack = useStack();
+  return (
+    <Notice
+      tone="amber"
+      message={`${booking.caseTerms.tag} can’t leave today: it is ${describeObstacle(obstacle)}.`}
+      actions={[
+        {
+          label: 'Find another case',
+          onPress: () => stack.navigate('Matcher', { rentalId: booking.id }),
+        },
+      ]}
+    />
+  );
+}

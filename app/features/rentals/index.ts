@@ -1,0 +1,8 @@
+export { SettlementRows } from './components/SettlementRows';
+export { HandoffNotice } from './components/HandoffNotice';
+export { RentalRow } from './components/RentalRow';
+export { TripDatesGroup } from './components/TripDatesGroup';
+export { ChangeDatesScreen } from './screens/ChangeDatesScreen';
+export { ClosedRentalScreen } from './screens/ClosedRentalScreen';
+export { RentalScreen } from './screens/RentalScreen';
+export { withBooking } from './withBooking';
