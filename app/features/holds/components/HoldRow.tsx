@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { releaseHold } from '@domain/commands/holds';
+import { dayOf, formatDay } from '@domain/dates';
+import { type Hold, releaseNoteSchema } from '@domain/hold';
+import { Button } from '@app/components/Button';
+import { HOLD_LOOK } from '@app/components/looks';
+import { NoteDialog } from '@app/components/overlays/NoteDialog';
+import { Row } from '@app/components/Row';
+import { Detail, Tag } from '@app/components/Text';
+import { useCommand } from '@app/hooks/useCommand';
+import { useCounter } from '@app/store/hooks';
+
+export function HoldRow({ hold }: { hold: Hold }) {
+  const run = useCommand();
+  const tag = useCounter(
+    ({ records }) => records.cases.get(hold.caseId)?.tag ?? '',
+  );
+  const [isReleasing, setReleasing] = useState(false);
+  return (
+    <>
+      <Row
+        {...HOLD_LOOK}
+        title={<Tag>{tag}</Tag>}
+        detail={
+          <>
+            <Detail colour="text">{hold.reason}</Detail>
+            {`\nSince ${formatDay(dayOf(hold.openedAt))}`}
+          </>
+        }
+        end={
+          <View>
+            <Button
+              kind="tinted"
+              small
+              label="Release"
+              accessibilityHint={tag}
+              onPress={() => setReleasing(true)}
+            />
+          </View>
+        }
+      />
+      {isReleasing && (
+        <NoteDialog
+          title="Release this hold?"
+          message={`${tag} is held for: ${hold.reason}`}
+          field={{
+            label: 'Release note',
+            placeholder: 'What was done about it?',
+            schema: releaseNoteSchema,
+          }}
+          confirm={{ label: 'Release hold' }}
+          onConfirm={note => run(releaseHold, { holdId: hold.id, note })}
+          onDismiss={() => setReleasing(false)}
+        />
+      )}
+    </>
+  );
+}

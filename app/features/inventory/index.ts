@@ -1,0 +1,3 @@
+export { CaseEditorScreen } from './screens/CaseEditorScreen';
+export { CaseScreen } from './screens/CaseScreen';
+export { InventoryScreen } from './screens/InventoryScreen';

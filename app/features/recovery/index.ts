@@ -1,0 +1,3 @@
+export { EraseGroup } from './components/EraseGroup';
+export { CrashScreen } from './screens/CrashScreen';
+export { UnreadableScreen } from './screens/UnreadableScreen';
