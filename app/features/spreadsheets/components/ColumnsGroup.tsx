@@ -1,0 +1,69 @@
+import { useState } from 'react';
+
+import { excerpt } from '@domain/tags';
+import { Group, HeaderAction } from '@app/components/Group';
+import { LinkRow, Row } from '@app/components/Row';
+
+import { COLUMNS, type Field, FIELDS } from '../caseColumns';
+import { columnName, type Mapping, type Source } from '../mapping';
+import type { Table } from '../readTable';
+import { SourceDialog } from './SourceDialog';
+
+interface Props {
+  table: Table;
+  mapping: Mapping;
+  onChange: (mapping: Mapping) => void;
+}
+
+/** Where each field comes from. Folded away when every column was recognised. */
+export function ColumnsGroup({ table, mapping, onChange }: Props) {
+  const [isOpen, setOpen] = useState(FIELDS.some(field => !mapping[field]));
+  const [editing, setEditing] = useState<Field>();
+
+  function describe(source: Source | undefined): string {
+    if (!source) return 'Not in the file';
+    return excerpt(
+      'value' in source
+        ? `“${source.value}” for all`
+        : columnName(table.headers, source.column),
+    );
+  }
+
+  if (!isOpen) {
+    return (
+      <Group
+        title="Columns"
+        accessory={
+          <HeaderAction label="Change" onPress={() => setOpen(true)} />
+        }
+      >
+        <Row icon="check" tone="green" title="Every column was recognised" />
+      </Group>
+    );
+  }
+
+  return (
+    <Group title="Columns">
+      {FIELDS.map(field => (
+        <LinkRow
+          key={field}
+          title={COLUMNS[field].header}
+          value={describe(mapping[field])}
+          onPress={() => setEditing(field)}
+        />
+      ))}
+      {editing && (
+        <SourceDialog
+          field={editing}
+          table={table}
+          source={mapping[editing]}
+          onChoose={source => {
+            onChange({ ...mapping, [editing]: source });
+            setEditing(undefined);
+          }}
+          onDismiss={() => setEditing(undefined)}
+        />
+      )}
+    </Group>
+  );
+}

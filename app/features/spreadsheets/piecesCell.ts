@@ -1,0 +1,37 @@
+import type { Piece } from '@domain/case';
+
+const QUANTITY_LAST = /^(.*\S)(?:\s+x|\s*[×*:(])\s*(-?[\d.,]+)\)?$/is;
+const QUANTITY_FIRST = /^(\d+)(?:\s*[x×*])?\s+(.+)$/is;
+
+/** Padlock x1; Packing cube x3. A semicolon in a name is doubled. */
+export function toPiecesCell(pieces: Piece[]): string {
+  const cell = pieces
+    .map(({ name, qty }) => `${name.replaceAll(';', ';;')} x${qty}`)
+    .join('; ');
+  // Without a semicolon in the cell, a comma could be read as the separator.
+  return cell.includes(',') && !cell.includes(';') ? `${cell};` : cell;
+}
+
+export function fromPiecesCell(cell: string) {
+  return split(cell)
+    .map(entry => entry.trim())
+    .filter(entry => !/^(|-|none|n\/a)$/i.test(entry))
+    .map(entry => counted(entry) ?? { name: entry, qty: '1' });
+}
+
+function split(cell: string): string[] {
+  if (cell.includes(';')) return cell.match(/(?:;;|[^;])+/g) ?? [];
+  if (cell.includes('\n')) return cell.split('\n');
+  // "Lock x1, Strap x2" and "Lock, Strap" are lists. "Cube, large x2" is one piece.
+  const entries = cell.split(/,(?!\d+$)/);
+  const areAlike =
+    new Set(entries.map(entry => !counted(entry.trim()))).size === 1;
+  return areAlike ? entries : [cell];
+}
+
+function counted(entry: string) {
+  const last = QUANTITY_LAST.exec(entry);
+  if (last) return { name: last[1], qty: last[2] };
+  const first = QUANTITY_FIRST.exec(entry);
+  return first ? { name: first[2], qty: first[1] } : undefined;
+}

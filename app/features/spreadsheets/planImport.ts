@@ -1,0 +1,122 @@
+import { type CaseDetails, caseDetailsSchema } from '@domain/case';
+import type { Id } from '@domain/fields';
+import { caseWithTag } from '@domain/lookups';
+import type { Records } from '@domain/records';
+import { excerpt, tagKey } from '@domain/tags';
+
+import { COLUMNS, type Field, FIELDS } from './caseColumns';
+import type { Mapping } from './mapping';
+import type { Table } from './readTable';
+
+type Verdict =
+  | { verdict: 'new'; details: CaseDetails; id?: undefined }
+  | {
+      verdict: 'changed';
+      details: CaseDetails;
+      id: Id;
+      before: CaseDetails;
+      fields: Field[];
+    }
+  | { verdict: 'unchanged' }
+  | { verdict: 'refused'; cause: string };
+
+export type PlannedRow = { line: number; tag: string } & Verdict;
+
+type Cells = Partial<Record<Field, string>>;
+
+/** No valid cell comes near this, and reading a longer one could take a while. */
+const MAX_CELL_LENGTH = 20_000;
+
+/** What importing the table would do, row by row. Nothing is saved. */
+export function planImport(
+  { headers, rows }: Table,
+  mapping: Mapping,
+  records: Records,
+): PlannedRow[] {
+  const firstLines = new Map<string, number>();
+  // Exports that leave their last headers blank have wider rows throughout.
+  const width = Math.max(
+    headers.length,
+    rows.length > 1 ? Math.min(...rows.map(({ cells }) => cells.length)) : 0,
+  );
+
+  return rows.map(({ line, cells: all }) => {
+    const cells = pickCells(all, mapping);
+    const tag = String(COLUMNS.tag.read(cells.tag ?? ''));
+    const refused = (cause: string): PlannedRow => ({
+      line,
+      tag,
+      verdict: 'refused',
+      cause,
+    });
+
+    if (tag === '') return refused('No tag.');
+    const firstLine = firstLines.get(tagKey(tag));
+    if (firstLine) return refused(`The tag repeats line ${firstLine}.`);
+    firstLines.set(tagKey(tag), line);
+    if (all.slice(width).some(Boolean)) {
+      return refused(
+        'The row has more cells than the header. Put quotes around any value that holds the separator.',
+      );
+    }
+    return { line, tag, ...judge(tag, cells, records) };
+  });
+}
+
+function pickCells(all: string[], mapping: Mapping): Cells {
+  const cells: Cells = {};
+  for (const field of FIELDS) {
+    const source = mapping[field];
+    if (!source) continue;
+    const cell =
+      'value' in source ? source.value.trim() : (all[source.column] ?? '');
+    cells[field] = cell.slice(0, MAX_CELL_LENGTH);
+  }
+  return cells;
+}
+
+function judge(tag: string, cells: Cells, records: Records): Verdict {
+  const given: Partial<Record<Field, unknown>> = {};
+  for (const field of FIELDS) {
+    const cell = cells[field];
+    if (cell !== undefined) given[field] = COLUMNS[field].read(cell);
+  }
+
+  const before = caseWithTag(records, tag);
+  const defaults = {
+    cabinSize: given.category === 'cabin',
+    roughReady: false,
+    depositNote: '',
+    pieces: [],
+    retired: false,
+  };
+  const { data: details, error } = caseDetailsSchema.safeParse({
+    ...(before ?? defaults),
+    ...given,
+    tag: before?.tag ?? tag,
+  });
+  if (error) {
+    const causes = error.issues.map(({ path, message }) =>
+      describeFault(path[0] as Field, cells, message),
+    );
+    return { verdict: 'refused', cause: [...new Set(causes)].join(' ') };
+  }
+
+  if (!before) return { verdict: 'new', details };
+  const fields = FIELDS.filter(
+    field => JSON.stringify(details[field]) !== JSON.stringify(before[field]),
+  );
+  return fields.length > 0
+    ? { verdict: 'changed', details, id: before.id, before, fields }
+    : { verdict: 'unchanged' };
+}
+
+function describeFault(field: Field, cells: Cells, message: string): string {
+  const { header } = COLUMNS[field];
+  const cell = cells[field];
+  if (cell === undefined)
+    return `${header} is missing: pick its column, or give one value for all rows.`;
+  return cell === ''
+    ? `${header} is empty. ${message}`
+    : `${header} is “${excerpt(cell)}”. ${message}`;
+}
