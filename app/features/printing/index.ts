@@ -1,0 +1,2 @@
+export { LabelsScreen } from './screens/LabelsScreen';
+export { usePrintAgreement } from './usePrintAgreement';
