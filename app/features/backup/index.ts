@@ -1,0 +1,2 @@
+export { BackupGroup } from './components/BackupGroup';
+export { BackupReminder } from './components/BackupReminder';
