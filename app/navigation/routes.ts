@@ -4,7 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { RentalLocator } from '@domain/archive';
+import type { ArchiveQuery, RentalLocator } from '@domain/archive';
 import type { Id } from '@domain/fields';
 import type { TagReading } from '@domain/tags';
 
@@ -17,7 +17,7 @@ export type Routes = {
   Handoff: { rentalId: Id };
   /** A reading from the home screen's scanner completes step 1. */
   Return: { rentalId: Id; reading?: TagReading };
-  Archive: { caseId?: Id } | undefined;
+  Archive: ArchiveQuery | undefined;
   ArchiveCase: { caseId?: Id };
   ClosedRental: RentalLocator;
   Inventory: undefined;
