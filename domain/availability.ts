@@ -93,6 +93,11 @@ export function describeObstacle(obstacle: Obstacle): string {
   }
 }
 
+export function describeClash(rental: Booking): string {
+  const kind = rental.status === 'handed_out' ? 'handed out' : 'date clash';
+  return `${rental.caseTerms.tag} is ${describeObstacle({ kind, rental })}.`;
+}
+
 export const CASE_STATUSES = [
   'Available',
   'Out',

@@ -155,7 +155,10 @@ export const ENDING_NAMES = {
   lost: 'Lost or unreadable',
 };
 
-export function routeNeeds({ needCabin, needRough }: Journey): string[] {
+export function routeNeeds({
+  needCabin,
+  needRough,
+}: Pick<Journey, 'needCabin' | 'needRough'>): string[] {
   return [
     ...(needCabin ? ['Cabin only'] : []),
     ...(needRough ? ['Rough route'] : []),

@@ -66,7 +66,7 @@ export function distinctCodes(codes: Code[]): Code[] {
 /** Says why a reading is not the expected tag, or nothing if it is. */
 export function tagMismatch(expected: string, reading: TagReading) {
   if (sameTag(expected, reading.tag)) return undefined;
-  return `Tag does not match assigned case. Read ${excerpt(reading.tag)}, expected ${expected}.`;
+  return `Tag does not match assigned case.\nRead ${excerpt(reading.tag)}, expected ${expected}.`;
 }
 
 /** A code can hold kilobytes, and a message has room for a line. */

@@ -44,8 +44,8 @@ export function Button({
       {...props}
       style={[
         styles.button,
-        !small && styles.large,
         kind !== 'plain' && styles.padded,
+        !small && styles.large,
         { backgroundColor },
       ]}
     >
@@ -54,6 +54,15 @@ export function Button({
         {label}
       </Text>
     </Tappable>
+  );
+}
+
+/** The one thing to do with a row of a list. */
+export function RowButton(props: Props) {
+  return (
+    <View style={styles.inRow}>
+      <Button kind="tinted" small {...props} />
+    </View>
   );
 }
 
@@ -104,11 +113,12 @@ const styles = StyleSheet.create({
   padded: {
     flexGrow: 1,
     maxWidth: '100%',
-    paddingHorizontal: 10,
+    paddingHorizontal: 4,
     paddingVertical: 6,
   },
-  large: { minHeight: ROW_HEIGHT, borderRadius: 12 },
+  large: { minHeight: ROW_HEIGHT, paddingHorizontal: 10, borderRadius: 12 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  inRow: { minWidth: 88 },
   badge: {
     position: 'absolute',
     top: 1,

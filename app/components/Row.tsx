@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import type { ReactNode } from 'react';
 
-import { MARGIN, ROW_HEIGHT } from '@app/theme/metrics';
+import { layout, MARGIN, ROW_HEIGHT } from '@app/theme/metrics';
 import { type Colour, type Tone, usePalette } from '@app/theme/palette';
 
 import type { Action } from './Button';
+import { Chip, type ChipProps } from './Chip';
 import { Icon, type IconName, IconTile } from './Icon';
 import { Tappable } from './Tappable';
 import { Detail, Text } from './Text';
@@ -17,7 +18,8 @@ export interface RowProps {
   tone?: Tone;
   /** Text at the end of the row. */
   value?: string | number;
-  /** Chips or a control at the end. They drop below the title when it needs the room. */
+  chips?: ChipProps[];
+  /** A control at the end. It drops below the title when that needs the room. */
   children?: ReactNode;
   /** Stays at the far end, however the rest wraps. */
   end?: ReactNode;
@@ -32,6 +34,7 @@ export function Row({
   icon,
   tone,
   value,
+  chips,
   children,
   end,
   below,
@@ -41,7 +44,16 @@ export function Row({
       <View style={styles.line}>
         <View style={styles.content}>
           <View style={styles.words}>
-            <Text colour={titleColour}>{title}</Text>
+            {chips?.length ? (
+              <View style={layout.wrapping}>
+                <Text style={styles.besideChips}>{title}</Text>
+                {chips.map(chip => (
+                  <Chip key={chip.label} {...chip} />
+                ))}
+              </View>
+            ) : (
+              <Text colour={titleColour}>{title}</Text>
+            )}
             {!!detail && <Detail>{detail}</Detail>}
           </View>
           {value !== undefined && (
@@ -127,8 +139,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 8,
-    paddingVertical: 3,
+    paddingVertical: 5,
   },
-  words: { flexGrow: 1, flexShrink: 1, paddingVertical: 6 },
-  value: { paddingVertical: 6 },
+  words: { flexGrow: 1, flexShrink: 1, paddingVertical: 4 },
+  besideChips: { flexGrow: 1 },
+  value: { marginLeft: 'auto', paddingVertical: 4 },
 });

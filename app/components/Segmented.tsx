@@ -21,8 +21,8 @@ interface Props<Value> {
   value: Value | undefined;
   onChange: (value: Value) => void;
   disabled?: boolean;
-  /** Alone in a card, it needs no track of its own. */
-  fillsCard?: boolean;
+  /** On the screen's ground, not in a card. */
+  standsAlone?: boolean;
 }
 
 export function Segmented<Value>({
@@ -31,7 +31,7 @@ export function Segmented<Value>({
   value,
   onChange,
   disabled,
-  fillsCard,
+  standsAlone,
 }: Props<Value>) {
   const palette = usePalette();
   return (
@@ -40,7 +40,10 @@ export function Segmented<Value>({
       aria-label={label}
       style={[
         styles.track,
-        !fillsCard && { backgroundColor: palette.tint.secondary },
+        standsAlone && styles.alone,
+        {
+          backgroundColor: standsAlone ? palette.card : palette.tint.secondary,
+        },
       ]}
     >
       {segments.map(({ tone = 'accent', ...segment }) => {
@@ -97,6 +100,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     borderRadius: RADIUS,
   },
+  alone: { marginTop: 12 },
   inRow: { marginTop: -4, marginBottom: 12 },
   segment: {
     flexGrow: 1,

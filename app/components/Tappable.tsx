@@ -28,17 +28,6 @@ export function Tappable({
       {...props}
       role={role}
       onPress={() => void onPress()}
-      onKeyDown={event => {
-        // Buttons take the space bar by themselves. Switches and the like don't.
-        if (
-          role === 'button' ||
-          event.nativeEvent.key !== ' ' ||
-          props.disabled
-        )
-          return;
-        event.preventDefault();
-        onPress();
-      }}
       style={({ pressed }) => [
         styles.target,
         style,
@@ -55,6 +44,6 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
   },
-  pressed: { opacity: 0.55 },
-  disabled: { opacity: 0.4 },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.5 },
 });

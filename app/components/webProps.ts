@@ -1,7 +1,6 @@
 interface WebProps {
   'aria-level'?: number;
   'aria-invalid'?: boolean;
-  'aria-pressed'?: boolean;
   inert?: boolean;
 }
 

@@ -1,6 +1,6 @@
 import { useCallback, useRef } from 'react';
 
-import type { Command, Refusal } from '@domain/commands/command';
+import type { Command, Refusal } from '@domain/command';
 import { useFeedback } from '@app/components/overlays/Feedback';
 import { useCounterDispatch } from '@app/store/hooks';
 import { runCommand } from '@app/store/thunks';

@@ -71,7 +71,10 @@ export async function loadLedger(
 
   return {
     ledger: { manifest, livePages },
-    records: applyChanges(NO_RECORDS, changes),
+    records: applyChanges(
+      { ...NO_RECORDS, closedCount: manifest.closedCount },
+      changes,
+    ),
   };
 }
 

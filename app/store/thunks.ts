@@ -1,9 +1,4 @@
-import {
-  type Command,
-  decide,
-  type Outcome,
-  refuse,
-} from '@domain/commands/command';
+import { type Command, decide, type Outcome, refuse } from '@domain/command';
 import { dayOf } from '@domain/dates';
 import { NO_RECORDS } from '@domain/records';
 import { type Repository, UnreadableRecords } from '@app/services/Repository';

@@ -1,12 +1,12 @@
-import { clashingBookings, describeObstacle } from '../availability';
+import { clashingBookings, describeClash } from '../availability';
 import { type Change, update } from '../changes';
 import { formatTrip, type TripDates } from '../dates';
 import type { Id } from '../fields';
 import { describeExclusion, exclusionsFor } from '../matching';
 import type { Records } from '../records';
 import type { Booking, OpenRental } from '../rental';
-import { accept, type Context, type Outcome, refuse } from './command';
-import { log, refuseAsStale, refuseIfHistoryIsFull } from './history';
+import { accept, type Context, type Outcome, refuse } from '../command';
+import { log, refuseAsStale, refuseIfHistoryIsFull } from './shared/history';
 
 interface Choice {
   rentalId: Id;
@@ -83,11 +83,6 @@ export function changeDates(
       ),
     )
   );
-}
-
-export function describeClash(rental: Booking): string {
-  const kind = rental.status === 'handed_out' ? 'handed out' : 'date clash';
-  return `${rental.caseTerms.tag} is ${describeObstacle({ kind, rental })}.`;
 }
 
 function assign(

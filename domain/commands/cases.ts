@@ -10,7 +10,7 @@ import {
   type Outcome,
   type Refusal,
   refuse,
-} from './command';
+} from '../command';
 
 export interface CaseEdit {
   id: Id;

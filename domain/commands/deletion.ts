@@ -6,28 +6,12 @@ import {
 } from '../archive';
 import { add, type Change, remove, update } from '../changes';
 import type { Id } from '../fields';
-import { bookingsOf, historyOf, holdsOf } from '../lookups';
+import { historyOf, holdsOf } from '../lookups';
+import { whyCaseMustStay, whyRentalMustStay } from '../mustStay';
 import type { Records } from '../records';
 import type { Rental } from '../rental';
-import { accept, type Context, type Outcome, refuse } from './command';
-import { refuseAsStale } from './history';
-
-export function whyRentalMustStay(rental: Rental): string | undefined {
-  if (rental.status !== 'handed_out') return undefined;
-  return `${rental.traveller} still has ${rental.caseTerms.tag}. A rental that is handed out can’t be deleted until it is returned.`;
-}
-
-export function whyCaseMustStay(
-  records: Records,
-  caseId: Id,
-): string | undefined {
-  const [booking] = bookingsOf(records, caseId);
-  if (booking)
-    return `This case can’t be deleted while the rental of ${booking.traveller} is open.`;
-  if (holdsOf(records, caseId).length > 0)
-    return 'This case can’t be deleted while it is on hold.';
-  return undefined;
-}
+import { accept, type Context, type Outcome, refuse } from '../command';
+import { refuseAsStale } from './shared/history';
 
 export async function deleteRental(
   records: Records,

@@ -4,8 +4,8 @@ import type { Id } from '../fields';
 import type { Records } from '../records';
 import type { Paperwork } from '../rental';
 import { tagMismatch, type TagReading } from '../tags';
-import { accept, type Context, type Outcome, refuse } from './command';
-import { log, refuseAsStale } from './history';
+import { accept, type Context, type Outcome, refuse } from '../command';
+import { log, refuseAsStale } from './shared/history';
 
 interface Handoff {
   rentalId: Id;

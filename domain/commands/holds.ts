@@ -4,20 +4,9 @@ import type { Id } from '../fields';
 import type { Hold } from '../hold';
 import { holderOf } from '../lookups';
 import type { Records } from '../records';
-import { accept, type Context, type Outcome, refuse } from './command';
-import { type Entry, log, withEntry } from './history';
-
-export function openHold(
-  hold: Pick<Hold, 'id' | 'caseId' | 'rentalId' | 'reason'>,
-  context: Context,
-): Change {
-  return add('holds', {
-    ...hold,
-    openedAt: context.now,
-    releasedAt: null,
-    releaseNote: null,
-  });
-}
+import { accept, type Context, type Outcome, refuse } from '../command';
+import { type Entry, log, withEntry } from './shared/history';
+import { openHold } from './shared/openHold';
 
 /** Holds a case for damage found on the shelf. The form picks the id, so saving twice makes one. */
 export function placeHold(

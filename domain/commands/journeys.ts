@@ -2,8 +2,8 @@ import { add, update } from '../changes';
 import type { Id } from '../fields';
 import type { Records } from '../records';
 import type { Journey } from '../rental';
-import { accept, type Context, type Outcome } from './command';
-import { log, refuseAsStale, refuseIfHistoryIsFull } from './history';
+import { accept, type Context, type Outcome } from '../command';
+import { log, refuseAsStale, refuseIfHistoryIsFull } from './shared/history';
 
 /** Starts a draft or edits it. The form picks the id, so saving twice makes one. */
 export function saveJourney(

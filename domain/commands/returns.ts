@@ -5,9 +5,9 @@ import { failedParts, type Inspection, missingPieces } from '../inspection';
 import { historyOf } from '../lookups';
 import type { Records } from '../records';
 import { tagMismatch, type TagReading } from '../tags';
-import { accept, type Context, type Outcome, refuse } from './command';
-import { type Entry, log, refuseAsStale, withEntry } from './history';
-import { openHold } from './holds';
+import { accept, type Context, type Outcome, refuse } from '../command';
+import { type Entry, log, refuseAsStale, withEntry } from './shared/history';
+import { openHold } from './shared/openHold';
 
 interface Return {
   rentalId: Id;

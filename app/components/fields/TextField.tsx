@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import type { ReactNode } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
 
-import { layout, ROW_HEIGHT } from '@app/theme/metrics';
+import { layout, RADIUS, ROW_HEIGHT } from '@app/theme/metrics';
+import { usePalette } from '@app/theme/palette';
 import { FONTS } from '@app/theme/typography';
 
 import { Input, type InputProps } from '../Input';
@@ -29,6 +30,8 @@ interface Props<Values extends FieldValues, Output>
   unit?: string;
   /** What the return key does: move to a field, or submit. */
   next?: FieldPath<Values> | (() => unknown);
+  /** Puts the text in a box under its label, as a multi-line field's always is. */
+  stacked?: boolean;
   /** A control after the text. */
   children?: ReactNode;
 }
@@ -41,9 +44,12 @@ export function TextField<Values extends FieldValues, Output>({
   unit,
   next,
   children,
+  multiline,
+  stacked = multiline,
   ...props
 }: Props<Values, Output>) {
   const { frame, input } = useField({ form, name, label });
+  const backgroundColor = usePalette().tint.secondary;
   const returnKey: InputProps =
     typeof next === 'string'
       ? {
@@ -56,23 +62,22 @@ export function TextField<Values extends FieldValues, Output>({
   return (
     <FieldFrame {...frame}>
       <RowFrame>
-        <View
-          style={props.multiline ? undefined : [layout.wrapping, styles.line]}
-        >
+        <View style={stacked ? undefined : [layout.wrapping, styles.line]}>
           <Text aria-hidden style={styles.label}>
             {label}
             {!!unit && <Text colour="secondary"> ({unit})</Text>}
           </Text>
-          <View style={[layout.inline, !props.multiline && styles.entry]}>
+          <View style={[layout.inline, !stacked && styles.entry]}>
             <Input
               {...input}
               {...KEYBOARDS[keyboard]}
-              {...(props.multiline ? undefined : returnKey)}
+              {...(multiline ? { multiline } : returnKey)}
               {...props}
               accessibilityHint={unit}
               style={[
                 layout.fill,
-                props.multiline ? styles.paragraph : styles.oneLine,
+                stacked ? [styles.box, { backgroundColor }] : styles.beside,
+                multiline && styles.paragraph,
                 keyboard === 'code' && input.value !== '' && styles.code,
               ]}
             />
@@ -86,13 +91,12 @@ export function TextField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   line: { minHeight: ROW_HEIGHT, rowGap: 0 },
-  label: { paddingVertical: 12 },
+  label: { paddingVertical: 14 },
   entry: { flexGrow: 1, flexShrink: 1, flexBasis: 64, gap: 0 },
-  oneLine: { textAlign: 'right' },
+  box: { marginTop: -4, marginBottom: 12, padding: 10, borderRadius: RADIUS },
+  beside: { textAlign: 'right' },
   paragraph: {
     minHeight: 76,
-    marginTop: -6,
-    marginBottom: 8,
     textAlignVertical: 'top',
   },
   code: { fontFamily: FONTS.tag },

@@ -4,6 +4,7 @@ import { Dialog as PaperDialog } from 'react-native-paper';
 
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { layout, MARGIN } from '@app/theme/metrics';
+import { usePalette } from '@app/theme/palette';
 
 import { type Action, Button, ButtonRow } from '../Button';
 import { ScrollBody } from '../ScrollBody';
@@ -31,6 +32,7 @@ export function Dialog({
   dismissLabel = 'Cancel',
   hasAutoFocus,
 }: DialogProps) {
+  const borderColor = usePalette().separator;
   useAnnouncement(title);
   return (
     <Overlay label={title} onDismiss={onDismiss} hasAutoFocus={hasAutoFocus}>
@@ -42,7 +44,7 @@ export function Dialog({
             dismissable={!!onDismiss && !hasAutoFocus}
             dismissableBackButton={!!onDismiss}
             onDismiss={onDismiss}
-            style={styles.dialog}
+            style={[styles.dialog, { borderColor }]}
           >
             <ScrollBody style={styles.body}>
               <DialogBlock>
@@ -87,7 +89,7 @@ const styles = StyleSheet.create({
     marginHorizontal: 0,
     marginVertical: 0,
     borderRadius: 16,
-    overflow: 'hidden',
+    borderWidth: StyleSheet.hairlineWidth,
   },
   body: { paddingBottom: 4 },
   block: { gap: 6, paddingHorizontal: MARGIN, paddingBottom: MARGIN },

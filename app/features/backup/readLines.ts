@@ -23,12 +23,21 @@ export async function* readLines(
       length *= 2;
       continue;
     }
-    const text = whole > 0 ? decode(bytes.subarray(0, whole)) : null;
-    if (text === null) return yield [null];
-    yield text.split('\n');
+    if (whole === 0) return yield [null];
+    yield splitLines(bytes.subarray(0, whole)).map(decode);
     start += whole;
     report(start / file.size);
   }
+}
+
+function splitLines(bytes: Uint8Array): Uint8Array[] {
+  const lines = [];
+  for (let start = 0; start < bytes.length;) {
+    const end = bytes.indexOf(NEWLINE, start) + 1 || bytes.length;
+    lines.push(bytes.subarray(start, end));
+    start = end;
+  }
+  return lines;
 }
 
 function decode(bytes: Uint8Array): string | null {

@@ -8,13 +8,13 @@ export function toPiecesCell(pieces: Piece[]): string {
   const cell = pieces
     .map(({ name, qty }) => `${name.replaceAll(';', ';;')} x${qty}`)
     .join('; ');
-  // Without a semicolon in the cell, a comma could be read as the separator.
-  return cell.includes(',') && !cell.includes(';') ? `${cell};` : cell;
+  // Without a semicolon in the cell, a comma or line break could be read as the separator.
+  return /[,\n]/.test(cell) && !cell.includes(';') ? `${cell};` : cell;
 }
 
 export function fromPiecesCell(cell: string) {
   return split(cell)
-    .map(entry => entry.trim())
+    .map(entry => entry.trim().replaceAll(';;', ';'))
     .filter(entry => !/^(|-|none|n\/a)$/i.test(entry))
     .map(entry => counted(entry) ?? { name: entry, qty: '1' });
 }

@@ -1,5 +1,5 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import isUtf8 from 'isutf8';
 import Papa from 'papaparse';
 
 import { formatCount } from '@domain/plural';
@@ -77,18 +77,9 @@ export async function readTable(
   };
 }
 
-function decode(bytes: Uint8Array): string {
-  // Detection is slow, and plain ASCII tells it nothing: sample where that ends.
-  const start = Math.max(0, bytes.findIndex(byte => byte > 0x7f) - 1024) & ~3;
-  try {
-    return legacyHookDecode(
-      bytes,
-      detect(bytes.subarray(start, start + SAMPLE_SIZE)) ?? undefined,
-    );
-  } catch {
-    throw notATable();
-  }
-}
+/** A byte order mark overrules the name. Statistical detectors read "Crème" as "Crčme". */
+const decode = (bytes: Uint8Array) =>
+  legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
 
 /** The first rows that hold anything, with their cells trimmed. */
 function parse(text: string, delimiter: string, limit: number) {

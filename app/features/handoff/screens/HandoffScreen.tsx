@@ -147,7 +147,7 @@ function Handoff({ booking }: { booking: Booking }) {
           tag={tag}
           capture={capture}
           isLocked={!!lock}
-          hint={lock ?? 'A matching tag hands the case out.'}
+          hint={lock ?? `A matching tag hands it out to ${booking.traveller}.`}
         />
       </ScrollBody>
       {capture.overlays}

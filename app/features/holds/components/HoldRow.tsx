@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { releaseHold } from '@domain/commands/holds';
 import { dayOf, formatDay } from '@domain/dates';
 import { type Hold, releaseNoteSchema } from '@domain/hold';
-import { Button } from '@app/components/Button';
+import { RowButton } from '@app/components/Button';
 import { HOLD_LOOK } from '@app/components/looks';
 import { NoteDialog } from '@app/components/overlays/NoteDialog';
 import { Row } from '@app/components/Row';
@@ -30,15 +29,11 @@ export function HoldRow({ hold }: { hold: Hold }) {
           </>
         }
         end={
-          <View>
-            <Button
-              kind="tinted"
-              small
-              label="Release"
-              accessibilityHint={tag}
-              onPress={() => setReleasing(true)}
-            />
-          </View>
+          <RowButton
+            label="Release"
+            accessibilityHint={tag}
+            onPress={() => setReleasing(true)}
+          />
         }
       />
       {isReleasing && (

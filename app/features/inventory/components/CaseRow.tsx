@@ -2,7 +2,6 @@ import { memo } from 'react';
 
 import type { CaseStatus } from '@domain/availability';
 import type { Case } from '@domain/case';
-import { Chip } from '@app/components/Chip';
 import { CASE_STATUS_TONES, CATEGORY_LOOKS } from '@app/components/looks';
 import { LinkRow } from '@app/components/Row';
 import { Tag } from '@app/components/Text';
@@ -23,10 +22,9 @@ export const CaseRow = memo(function CaseRow({
     <LinkRow
       {...CATEGORY_LOOKS[category]}
       title={<Tag>{tag}</Tag>}
-      detail={`${capacityL} L · ${money(dailyRate)} a day${roughReady ? ' · rough\u2011ready' : ''}`}
+      detail={`${capacityL} L · ${money(dailyRate)} a day${roughReady ? ' · rough-ready' : ''}`}
       onPress={() => stack.navigate('Case', { caseId: id })}
-    >
-      <Chip label={status} tone={CASE_STATUS_TONES[status]} />
-    </LinkRow>
+      chips={[{ label: status, tone: CASE_STATUS_TONES[status] }]}
+    />
   );
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CaseStatus } from '@domain/availability';
 import { type Case, CATEGORY_NAMES, formatPieces } from '@domain/case';
+import { routeNeeds } from '@domain/rental';
 import { Chip } from '@app/components/Chip';
 import { Group } from '@app/components/Group';
 import { IconTile } from '@app/components/Icon';
@@ -22,11 +23,7 @@ export function CaseSummary({
     suitcase;
   const { icon, tone } = CATEGORY_LOOKS[category];
   const money = useMoney();
-  const traits = [
-    CATEGORY_NAMES[category],
-    cabinSize && 'cabin size',
-    roughReady && 'rough-ready',
-  ];
+  const suits = routeNeeds({ needCabin: cabinSize, needRough: roughReady });
   return (
     <Group>
       <View style={[layout.inline, styles.head]}>
@@ -38,10 +35,11 @@ export function CaseSummary({
             </Heading>
             <Chip label={status} tone={CASE_STATUS_TONES[status]} />
           </View>
-          <Detail>{traits.filter(Boolean).join(' · ')}</Detail>
+          <Detail>{CATEGORY_NAMES[category]}</Detail>
         </View>
       </View>
       <Row title="Capacity" value={`${suitcase.capacityL} L`} />
+      {suits.length > 0 && <Row title="Suits" value={suits.join(', ')} />}
       <Row title="Daily rate" value={money(suitcase.dailyRate)} />
       {depositNote !== '' && <Row title="Deposit note" detail={depositNote} />}
       {pieces.length > 0 && (

@@ -1,6 +1,7 @@
 import type { Case } from '@domain/case';
 import { saveCase } from '@domain/commands/cases';
-import { deleteCase, whyCaseMustStay } from '@domain/commands/deletion';
+import { deleteCase } from '@domain/commands/deletion';
+import { whyCaseMustStay } from '@domain/mustStay';
 import { Dialog } from '@app/components/overlays/Dialog';
 import { useCommand } from '@app/hooks/useCommand';
 import { useFinish } from '@app/navigation/useFinish';

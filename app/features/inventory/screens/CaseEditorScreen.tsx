@@ -111,7 +111,12 @@ export function CaseEditorScreen({
             keyboard="whole"
             next="dailyRate"
           />
-          <ToggleField form={form} name="cabinSize" label="Cabin size" />
+          <ToggleField
+            form={form}
+            name="cabinSize"
+            label="Cabin size"
+            detail="Offered for cabin-only journeys"
+          />
           <ToggleField
             form={form}
             name="roughReady"

@@ -11,7 +11,6 @@ import { caseSearch } from '@domain/search';
 import { type Action, Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
 import { LargeTitle } from '@app/components/Frame';
-import { Group } from '@app/components/Group';
 import { byId, GroupedList, listGroup } from '@app/components/GroupedList';
 import { NoResults } from '@app/components/NoResults';
 import { MoreMenu } from '@app/components/overlays/MoreMenu';
@@ -91,15 +90,14 @@ export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>) {
                   onChange={setQuery}
                   onSubmit={openTag}
                 />
-                <Group>
-                  <Segmented
-                    label="Status"
-                    segments={FILTERS}
-                    value={status}
-                    onChange={setStatus}
-                    fillsCard
-                  />
-                </Group>
+
+                <Segmented
+                  label="Status"
+                  segments={FILTERS}
+                  value={status}
+                  onChange={setStatus}
+                  standsAlone
+                />
               </>
             )}
           </>

@@ -1,11 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Urgency } from '@domain/lateness';
 import { IconTile } from '@app/components/Icon';
 import type { Look } from '@app/components/looks';
 import { Tappable } from '@app/components/Tappable';
 import { Text } from '@app/components/Text';
-import { webProps } from '@app/components/webProps';
 import { layout, RADIUS } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/palette';
 
@@ -33,8 +32,10 @@ export function TodayTiles({ countOf, chosen, onChoose }: Props) {
           <Tappable
             key={urgency}
             aria-label={`${urgency}, ${count}`}
-            accessibilityState={{ selected: isChosen }}
-            {...webProps({ 'aria-pressed': isChosen })}
+            {...{
+              [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']:
+                isChosen,
+            }}
             onPress={() => onChoose(isChosen ? undefined : urgency)}
             style={[
               styles.tile,

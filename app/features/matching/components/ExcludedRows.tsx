@@ -27,7 +27,7 @@ export function ExcludedToggle({ excluded, isOpen, onPress }: ToggleProps) {
     ...new Set(exclusions.map(({ kind }) => kind)),
   ]);
   const summary = [...groupBy(kinds, kind => kind)]
-    .map(([kind, { length }]) => `${length} ${kind}`)
+    .map(([kind, { length }]) => `${length}\u00A0${kind}`)
     .join(' · ');
   return (
     <Tappable

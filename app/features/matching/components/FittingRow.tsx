@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { CATEGORY_NAMES } from '@domain/case';
 import type { FittingCase } from '@domain/matching';
 import { estimatedTotal } from '@domain/money';
-import { Button } from '@app/components/Button';
+import { RowButton } from '@app/components/Button';
 import { Chip } from '@app/components/Chip';
 import { IconTile } from '@app/components/Icon';
 import { CATEGORY_LOOKS } from '@app/components/looks';
@@ -52,15 +52,11 @@ export function FittingRow({
           <Meter label="Space used" value={needL / capacityL} />
           <Detail>{Math.round((100 * needL) / capacityL)}% full</Detail>
         </View>
-        <View style={styles.choose}>
-          <Button
-            kind="tinted"
-            small
-            label="Choose"
-            aria-label={`Choose ${tag}`}
-            onPress={onChoose}
-          />
-        </View>
+        <RowButton
+          label="Choose"
+          aria-label={`Choose ${tag}`}
+          onPress={onChoose}
+        />
       </View>
     </RowFrame>
   );
@@ -71,5 +67,4 @@ const styles = StyleSheet.create({
   total: { marginLeft: 'auto' },
   bottom: { marginTop: 4, marginBottom: 12, gap: 12 },
   fullness: { flex: 1, gap: 4, paddingTop: 8 },
-  choose: { minWidth: 96 },
 });

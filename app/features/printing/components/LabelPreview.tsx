@@ -39,7 +39,7 @@ export function LabelPreview({
         ]}
       >
         {label && (
-          <View aria-hidden>
+          <View accessible role="img" aria-label={`Code for ${tag}`}>
             <SvgXml
               xml={label.svg}
               width={label.width * POINTS_PER_MM}

@@ -19,7 +19,7 @@ export function MisfitsDialog({
   return (
     <Dialog
       title={`${plural(misfits.length, 'tag')} can’t be printed`}
-      message="Choose QR to print them: it fits every tag."
+      message="Choose QR instead: it fits every tag."
       confirm={
         labels.length > 0
           ? { label: 'Print the rest', onPress: onPrintRest }

@@ -67,6 +67,7 @@ function EraseDialog({
         name="word"
         label="Type DELETE to confirm"
         keyboard="code"
+        stacked
         autoFocus
       />
     </Dialog>

@@ -1,8 +1,5 @@
-import {
-  deleteClosedRental,
-  deleteRental,
-  whyRentalMustStay,
-} from '@domain/commands/deletion';
+import { deleteClosedRental, deleteRental } from '@domain/commands/deletion';
+import { whyRentalMustStay } from '@domain/mustStay';
 import type { Rental } from '@domain/rental';
 import { Dialog } from '@app/components/overlays/Dialog';
 import { useCommand } from '@app/hooks/useCommand';

@@ -4,7 +4,6 @@ import { handoffObstacle } from '@domain/availability';
 import { type Day, formatTrip } from '@domain/dates';
 import { urgencyOf } from '@domain/lateness';
 import type { Rental } from '@domain/rental';
-import { Chip } from '@app/components/Chip';
 import { STATUS_LOOKS } from '@app/components/looks';
 import { LinkRow } from '@app/components/Row';
 import { Tag } from '@app/components/Text';
@@ -31,7 +30,6 @@ export const RentalRow = memo(function RentalRow({
     ({ tone }) => tone !== 'green',
   );
   const { icon, tone } = STATUS_LOOKS[rental.status];
-  const urgency = urgencyOf(rental, today);
 
   function open() {
     if (rental.status !== 'closed')
@@ -43,12 +41,11 @@ export const RentalRow = memo(function RentalRow({
   return (
     <LinkRow
       icon={icon}
-      tone={urgency === 'Overdue' ? 'red' : tone}
+      tone={urgencyOf(rental, today) === 'Overdue' ? 'red' : tone}
       title={rental.traveller}
       detail={
         <>
-          {rental.destination}
-          {!urgency && ` · ${formatTrip(rental, today)}`}
+          {rental.destination} · {formatTrip(rental, today)}
           {rental.caseTerms && (
             <>
               {' '}
@@ -57,11 +54,8 @@ export const RentalRow = memo(function RentalRow({
           )}
         </>
       }
+      chips={chips}
       onPress={open}
-    >
-      {chips.map(chip => (
-        <Chip key={chip.label} {...chip} />
-      ))}
-    </LinkRow>
+    />
   );
 });

@@ -41,6 +41,6 @@ export function StatusTrack({ status }: { status: Status }) {
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 8 },
   stage: { flexGrow: 1, gap: 4 },
-  bar: { height: 5, borderRadius: 3 },
+  bar: { minWidth: 42, height: 5, borderRadius: 3 },
   current: { fontFamily: FONTS.semiBold },
 });

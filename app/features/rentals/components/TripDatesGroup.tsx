@@ -10,10 +10,11 @@ import {
 } from '@domain/dates';
 import { plural } from '@domain/plural';
 import { tripDatesSchema } from '@domain/rental';
-import { Button, ButtonRow } from '@app/components/Button';
+import { Button } from '@app/components/Button';
 import { DateField } from '@app/components/fields/DateField';
 import { Group } from '@app/components/Group';
 import { Row, RowFrame } from '@app/components/Row';
+import { layout } from '@app/theme/metrics';
 
 const SHORTCUTS = { '3 days': 3, '5 days': 5, '1 week': 7, '2 weeks': 14 };
 
@@ -73,22 +74,22 @@ export function TripDatesGroup({ hasDeparted, onLengthChange }: Props) {
         onChange={day => setDates({ departDate, returnDate: day })}
       />
       <RowFrame>
-        <View style={styles.shortcuts}>
-          <ButtonRow>
-            {Object.entries(SHORTCUTS).map(([label, length]) => (
-              <Button
-                key={label}
-                small
-                kind={length === days ? 'filled' : 'tinted'}
-                label={label}
-                onPress={() => setTrip(departDate, length)}
-              />
-            ))}
-          </ButtonRow>
+        <View style={[layout.wrapping, styles.shortcuts]}>
+          {Object.entries(SHORTCUTS).map(([label, length]) => (
+            <Button
+              key={label}
+              small
+              kind={length === days ? 'filled' : 'tinted'}
+              label={label}
+              onPress={() => setTrip(departDate, length)}
+            />
+          ))}
         </View>
       </RowFrame>
     </Group>
   );
 }
 
-const styles = StyleSheet.create({ shortcuts: { paddingVertical: 10 } });
+const styles = StyleSheet.create({
+  shortcuts: { paddingVertical: 10, columnGap: 5 },
+});

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 
-import { clashingBookings } from '@domain/availability';
-import { changeDates, describeClash } from '@domain/commands/bookings';
+import { clashingBookings, describeClash } from '@domain/availability';
+import { changeDates } from '@domain/commands/bookings';
 import { plural } from '@domain/plural';
 import { bookedTotal, type Booking, tripDatesSchema } from '@domain/rental';
 import { Button } from '@app/components/Button';

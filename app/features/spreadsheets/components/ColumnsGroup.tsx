@@ -15,9 +15,11 @@ interface Props {
   onChange: (mapping: Mapping) => void;
 }
 
-/** Where each field comes from. Folded away when every column was recognised. */
+const ESSENTIAL: Field[] = ['tag', 'category', 'capacityL', 'dailyRate'];
+
+/** Where each field comes from. Folded away when all that a case needs was found. */
 export function ColumnsGroup({ table, mapping, onChange }: Props) {
-  const [isOpen, setOpen] = useState(FIELDS.some(field => !mapping[field]));
+  const [isOpen, setOpen] = useState(ESSENTIAL.some(field => !mapping[field]));
   const [editing, setEditing] = useState<Field>();
 
   function describe(source: Source | undefined): string {
@@ -37,7 +39,14 @@ export function ColumnsGroup({ table, mapping, onChange }: Props) {
           <HeaderAction label="Change" onPress={() => setOpen(true)} />
         }
       >
-        <Row icon="check" tone="green" title="Every column was recognised" />
+        <Row
+          icon="check"
+          tone="green"
+          title={`Found ${Object.keys(mapping).length} of the ${FIELDS.length} fields`}
+          detail={FIELDS.filter(field => mapping[field])
+            .map(field => COLUMNS[field].header)
+            .join(', ')}
+        />
       </Group>
     );
   }

@@ -1,4 +1,4 @@
-import { CATEGORY_NAMES } from '@domain/case';
+import { CATEGORY_NAMES, formatPieces } from '@domain/case';
 import { excerpt } from '@domain/tags';
 import type { Look } from '@app/components/looks';
 import { Row } from '@app/components/Row';
@@ -49,8 +49,14 @@ export function PreviewRow({ row, icon, tone }: Look & { row: PlannedRow }) {
               `${header}: ${write(row.before) || 'empty'} → ${write(row.details) || 'empty'}`,
           )
           .join('\n');
-      case 'new':
-        return `${CATEGORY_NAMES[row.details.category]} · ${row.details.capacityL} L · ${money(row.details.dailyRate)} a day`;
+      case 'new': {
+        const { category, capacityL, dailyRate, depositNote, pieces } =
+          row.details;
+        const summary = `${CATEGORY_NAMES[category]} · ${capacityL} L · ${money(dailyRate)} a day`;
+        return [summary, depositNote, formatPieces(pieces)]
+          .filter(Boolean)
+          .join('\n');
+      }
       case 'unchanged':
         return undefined;
     }

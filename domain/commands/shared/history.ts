@@ -1,14 +1,14 @@
-import { add, type Change } from '../changes';
-import type { Id } from '../fields';
-import { historyOf } from '../lookups';
-import type { Records } from '../records';
+import { add, type Change } from '../../changes';
+import type { Id } from '../../fields';
+import { historyOf } from '../../lookups';
+import type { Records } from '../../records';
 import {
   type ClosedRental,
   type OpenRental,
   type RentalEvent,
   STATUS_NAMES,
-} from '../rental';
-import { type Context, type Refusal, refuse } from './command';
+} from '../../rental';
+import { type Context, type Refusal, refuse } from '../../command';
 
 export type Entry = [type: RentalEvent['type'], detail: string];
 

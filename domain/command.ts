@@ -1,8 +1,8 @@
-import type { ReadArchive } from '../archive';
-import { type Change, changesTo, update } from '../changes';
-import type { Day, Instant } from '../dates';
-import type { Id } from '../fields';
-import { type Records, SCHEMAS } from '../records';
+import type { ReadArchive } from './archive';
+import { type Change, changesTo, update } from './changes';
+import type { Day, Instant } from './dates';
+import type { Id } from './fields';
+import { type Records, SCHEMAS } from './records';
 
 export interface Context {
   now: Instant;
