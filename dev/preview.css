@@ -119,6 +119,11 @@ aside.panel {
   cursor: pointer;
 }
 
+/* It grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 .feed {
   width: 100%;
   height: 100%;
