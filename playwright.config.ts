@@ -3,7 +3,8 @@ import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './dev/chromium';
 
 const port = Number(process.env.PORT ?? 5183);
-const vite = '--config dev/vite.config.mts --mode development --outDir ../dist/tests';
+const vite =
+  '--config dev/vite.config.mts --mode development --outDir ../dist/tests';
 
 export default defineConfig({
   testDir: 'test/browser',

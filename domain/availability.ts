@@ -36,8 +36,8 @@ export function obstaclesTo(
   return obstacles;
 }
 
-/** A case that leaves early is away from today, whatever its rental says. */
-export function daysAway<Dates extends TripDates>(
+/** Moves a future `departDate` back to `today`: an early handoff occupies the case from today. */
+function extendTripToToday<Dates extends TripDates>(
   rental: Dates,
   today: Day,
 ): Dates {
@@ -53,7 +53,7 @@ export function handoffObstacle(
   const obstacles = obstaclesTo(
     records,
     booking.caseId,
-    daysAway(booking, today),
+    extendTripToToday(booking, today),
   );
   return (
     obstacles.find(({ kind }) => kind !== 'date clash') ??
@@ -70,7 +70,7 @@ export function clashingBookings(
   today: Day,
 ): Booking[] {
   const clashes = obstaclesTo(records, booking.caseId, booking).flatMap(each =>
-    'rental' in each && overlap(daysAway(each.rental, today), booking)
+    'rental' in each && overlap(extendTripToToday(each.rental, today), booking)
       ? [each.rental]
       : [],
   );

@@ -9,7 +9,7 @@ export const backupStatusSchema = z.object({
   changedAt: instantSchema.nullable(),
 });
 
-export type BackupStatus = z.output<typeof backupStatusSchema>;
+type BackupStatus = z.output<typeof backupStatusSchema>;
 
 export function backupIsDue({ changedAt }: BackupStatus, today: Day): boolean {
   return changedAt !== null && daysBetween(dayOf(changedAt), today) >= 7;

@@ -21,4 +21,3 @@ export const releasedHoldSchema = holdSchema.extend({
 });
 
 export type Hold = z.output<typeof holdSchema>;
-export type ReleasedHold = z.output<typeof releasedHoldSchema>;

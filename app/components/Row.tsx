@@ -10,7 +10,7 @@ import { Icon, type IconName, IconTile } from './Icon';
 import { Tappable } from './Tappable';
 import { Detail, Text } from './Text';
 
-export interface RowProps {
+interface RowProps {
   title: ReactNode;
   titleColour?: Colour;
   detail?: ReactNode;

@@ -7,7 +7,7 @@ import { Row } from './Row';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-export interface Segment<Value> {
+interface Segment<Value> {
   value: Value;
   label: string;
   /** The accessible name, where the label alone is not enough. */

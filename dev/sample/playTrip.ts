@@ -1,6 +1,6 @@
 import type { Case } from '@domain/case';
-import { chooseCase } from '@domain/commands/bookings';
 import type { Command } from '@domain/command';
+import { chooseCase } from '@domain/commands/bookings';
 import { handOut } from '@domain/commands/handoff';
 import { saveJourney } from '@domain/commands/journeys';
 import { closeRental, takeBack } from '@domain/commands/returns';

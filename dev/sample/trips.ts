@@ -1,6 +1,6 @@
 import type { Status } from '@domain/rental';
 
-export type Trip = [
+type Trip = [
   traveller: string,
   destination: string,
   tag: string,

@@ -1,11 +1,11 @@
 import { clashingBookings, describeClash } from '../availability';
 import { type Change, update } from '../changes';
+import { accept, type Context, type Outcome, refuse } from '../command';
 import { formatTrip, type TripDates } from '../dates';
 import type { Id } from '../fields';
 import { describeExclusion, exclusionsFor } from '../matching';
 import type { Records } from '../records';
 import type { Booking, OpenRental } from '../rental';
-import { accept, type Context, type Outcome, refuse } from '../command';
 import { log, refuseAsStale, refuseIfHistoryIsFull } from './shared/history';
 
 interface Choice {

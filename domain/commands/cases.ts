@@ -1,9 +1,5 @@
 import type { CaseDetails } from '../case';
 import { add, type Change, update } from '../changes';
-import type { Id } from '../fields';
-import { bookingsOf, caseWithTag, holderOf } from '../lookups';
-import type { Records } from '../records';
-import { tagKey } from '../tags';
 import {
   accept,
   type Context,
@@ -11,8 +7,12 @@ import {
   type Refusal,
   refuse,
 } from '../command';
+import type { Id } from '../fields';
+import { bookingsOf, caseWithTag, holderOf } from '../lookups';
+import type { Records } from '../records';
+import { tagKey } from '../tags';
 
-export interface CaseEdit {
+interface CaseEdit {
   id: Id;
   details: CaseDetails;
 }

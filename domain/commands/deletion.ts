@@ -5,12 +5,12 @@ import {
   type RentalLocator,
 } from '../archive';
 import { add, type Change, remove, update } from '../changes';
+import { accept, type Context, type Outcome, refuse } from '../command';
 import type { Id } from '../fields';
 import { historyOf, holdsOf } from '../lookups';
 import { whyCaseMustStay, whyRentalMustStay } from '../mustStay';
 import type { Records } from '../records';
 import type { Rental } from '../rental';
-import { accept, type Context, type Outcome, refuse } from '../command';
 import { refuseAsStale } from './shared/history';
 
 export async function deleteRental(

@@ -1,10 +1,10 @@
 import { describeObstacle, handoffObstacle } from '../availability';
 import { update } from '../changes';
+import { accept, type Context, type Outcome, refuse } from '../command';
 import type { Id } from '../fields';
 import type { Records } from '../records';
 import type { Paperwork } from '../rental';
 import { tagMismatch, type TagReading } from '../tags';
-import { accept, type Context, type Outcome, refuse } from '../command';
 import { log, refuseAsStale } from './shared/history';
 
 interface Handoff {

@@ -1,10 +1,10 @@
 import { findClosedRental } from '../archive';
 import { add, type Change, remove, update } from '../changes';
+import { accept, type Context, type Outcome, refuse } from '../command';
 import type { Id } from '../fields';
 import type { Hold } from '../hold';
 import { holderOf } from '../lookups';
 import type { Records } from '../records';
-import { accept, type Context, type Outcome, refuse } from '../command';
 import { type Entry, log, withEntry } from './shared/history';
 import { openHold } from './shared/openHold';
 

@@ -1,8 +1,8 @@
 import { add, update } from '../changes';
+import { accept, type Context, type Outcome } from '../command';
 import type { Id } from '../fields';
 import type { Records } from '../records';
 import type { Journey } from '../rental';
-import { accept, type Context, type Outcome } from '../command';
 import { log, refuseAsStale, refuseIfHistoryIsFull } from './shared/history';
 
 /** Starts a draft or edits it. The form picks the id, so saving twice makes one. */

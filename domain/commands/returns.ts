@@ -1,11 +1,11 @@
 import { formatPieces, type Piece } from '../case';
 import { add, remove, update } from '../changes';
+import { accept, type Context, type Outcome, refuse } from '../command';
 import type { Id } from '../fields';
 import { failedParts, type Inspection, missingPieces } from '../inspection';
 import { historyOf } from '../lookups';
 import type { Records } from '../records';
 import { tagMismatch, type TagReading } from '../tags';
-import { accept, type Context, type Outcome, refuse } from '../command';
 import { type Entry, log, refuseAsStale, withEntry } from './shared/history';
 import { openHold } from './shared/openHold';
 

@@ -1,8 +1,8 @@
 import { update } from '../changes';
+import { accept, type Outcome } from '../command';
 import type { Instant } from '../dates';
 import type { Records } from '../records';
 import type { Settings } from '../settings';
-import { accept, type Outcome } from '../command';
 
 export function saveSettings(_: Records, settings: Settings): Outcome {
   return accept(update('settings', settings));

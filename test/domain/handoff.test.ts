@@ -1,4 +1,4 @@
-import { PAPERWORK, DAMAGED, june } from '../support/builders';
+import { DAMAGED, june, PAPERWORK } from '../support/builders';
 import { openCounter } from '../support/counter';
 
 let counter, caseId, ana;

@@ -1,4 +1,5 @@
 import { add, type Change } from '../../changes';
+import { type Context, type Refusal, refuse } from '../../command';
 import type { Id } from '../../fields';
 import { historyOf } from '../../lookups';
 import type { Records } from '../../records';
@@ -8,7 +9,6 @@ import {
   type RentalEvent,
   STATUS_NAMES,
 } from '../../rental';
-import { type Context, type Refusal, refuse } from '../../command';
 
 export type Entry = [type: RentalEvent['type'], detail: string];
 

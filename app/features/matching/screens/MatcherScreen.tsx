@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { chooseCase, swapCase } from '@domain/commands/bookings';
 import type { Refusal } from '@domain/command';
+import { chooseCase, swapCase } from '@domain/commands/bookings';
 import { tripLength } from '@domain/dates';
 import type { Id } from '@domain/fields';
 import { caseWithTag } from '@domain/lookups';
