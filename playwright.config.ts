@@ -1,10 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { chromiumOptions } from './dev/chromium';
-
-const port = Number(process.env.PORT ?? 5183);
-const vite =
-  '--config dev/vite.config.mts --mode development --outDir ../dist/tests';
+import { createWebServerConfig } from './dev/createWebServerConfig';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -14,7 +11,6 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    baseURL: `http://localhost:${port}`,
     viewport: { width: 1280, height: 880 },
     timezoneId: 'Europe/London',
     locale: 'en-GB',
@@ -25,11 +21,6 @@ export default defineConfig({
     { name: 'tests', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts' },
   ],
-  // A development build keeps React's warnings, and can run beside `npm run dev`.
-  webServer: {
-    command: `vite build ${vite} && vite preview ${vite} --port ${port} --strictPort`,
-    env: { NODE_ENV: 'development' },
-    port,
-    timeout: 180_000,
-  },
+  // A development build logs React's warnings, and a console error fails a test.
+  webServer: createWebServerConfig('development', 5183),
 });
