@@ -1,9 +1,9 @@
 import { Linking } from 'react-native';
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 import type { Services } from '@app/services/Services';
 import { createRepository } from '@app/storage/createRepository';
 
+import { createStorage } from './createStorage';
 import { DatePicker } from './dates/DatePicker';
 import { pickFile } from './files/pickFile';
 import { print } from './files/print';
@@ -15,7 +15,7 @@ import { photoLibrary } from './scanning/photoLibrary';
 import { tagReader } from './scanning/tagReader';
 
 export const phoneServices: Services = {
-  repository: createRepository(createAsyncStorage('valise')),
+  repository: createRepository(createStorage()),
   camera,
   photoLibrary,
   tagReader,

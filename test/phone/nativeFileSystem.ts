@@ -1,4 +1,5 @@
 import {
+  existsSync,
   mkdirSync,
   mkdtempSync,
   readdirSync,
@@ -29,9 +30,11 @@ export function putTemporary(name: string, content: string | Uint8Array = '') {
 export const nativeFileSystem = {
   getConstants: () => ({
     TemporaryDirectoryPath: onIos ? `${temporary}/` : temporary,
+    DocumentDirectoryPath: temporary,
     LibraryDirectoryPath: onIos ? `${temporary}/Library` : undefined,
   }),
   mkdir: jest.fn(path => fs.mkdir(path, { recursive: true })),
+  exists: async path => existsSync(path),
   unlink: async path => rmSync(path, { recursive: true }),
   moveFile: (from, to) => fs.rename(from, to),
   stat: path => fs.stat(path),

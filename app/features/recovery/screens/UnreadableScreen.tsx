@@ -59,7 +59,7 @@ export function UnreadableScreen({ failure }: { failure: LoadFailure }) {
           icon="database-alert-outline"
           tone="amber"
           message={message}
-          detail={`Nothing has been changed or erased. ${advice}`}
+          detail={`Valise has not changed or erased anything. ${advice}`}
         />
         <Group footnote="A raw copy holds everything as it is stored, travellers’ details too, so that it can be repaired.">
           <Row
