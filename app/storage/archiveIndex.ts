@@ -6,7 +6,7 @@ import { groupBy } from '@domain/groupBy';
 import type { Archived, RecordOf } from '@domain/records';
 
 import { keyOf, type Manifest, pageNumbers } from './manifest';
-import { decode, type KeyValueStore } from './values';
+import { decode, type KeyValueStore, readValues } from './values';
 
 // For each case and each month, one key lists the pages worth reading. An index
 // only saves time: a damaged one is left alone, and stands for every page.
@@ -28,8 +28,7 @@ export function archiveIndex(
 
   /** Fetches the indexes in one call, and gives a way to look each up. */
   async function read(labels: string[]) {
-    const values =
-      labels.length > 0 ? await store.getMany(labels.map(indexKey)) : {};
+    const values = await readValues(store, labels.map(indexKey));
     return (label: string) =>
       decode(indexSchema, values[indexKey(label)] ?? '[]');
   }

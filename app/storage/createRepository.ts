@@ -6,7 +6,7 @@ import { EMPTY_LEDGER, type Ledger, loadLedger } from './loadLedger';
 import { isLeftover, type Manifest, MANIFEST_KEY } from './manifest';
 import { planWrite } from './planWrite';
 import { readArchive } from './readArchive';
-import type { KeyValueStore } from './values';
+import { type KeyValueStore, splitByKeyLimit } from './values';
 
 /** Each write of a restore also rewrites indexes, so it pays to make few. */
 const RECORDS_PER_WRITE = 1000;
@@ -40,9 +40,8 @@ export function createRepository(store: KeyValueStore): Repository {
     const leftovers = (await store.getAllKeys()).filter(key =>
       isLeftover(manifest, key),
     );
-    // SQLite on older Android takes at most 999 keys in one statement.
-    while (leftovers.length > 0)
-      await store.removeMany(leftovers.splice(0, 500));
+    for (const chunk of splitByKeyLimit(leftovers))
+      await store.removeMany(chunk);
     await commit(amended(ledger(), { hasLeftovers: false }));
   }
 
@@ -56,7 +55,10 @@ export function createRepository(store: KeyValueStore): Repository {
     async function flush() {
       if (waiting.length === 0) return;
       const { entries, next } = await planWrite(store, staged, waiting);
-      await store.setMany(entries);
+      // Staged values are unreachable until the commit, so these writes need not be atomic.
+      for (const chunk of splitByKeyLimit(Object.entries(entries))) {
+        await store.setMany(Object.fromEntries(chunk));
+      }
       staged = next;
       records = applyChanges(records, waiting);
       waiting = [];

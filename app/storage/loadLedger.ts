@@ -22,7 +22,7 @@ import {
   pageNumbers,
 } from './manifest';
 import { decodePage, type Page, type Pages } from './pages';
-import { decode, type KeyValueStore } from './values';
+import { decode, type KeyValueStore, readValues } from './values';
 
 /** What is known to be in storage: enough to write open work without reading. */
 export interface Ledger {
@@ -41,7 +41,7 @@ export async function loadLedger(
       keyOf(manifest, collection, number),
     ),
   );
-  const values = keys.length > 0 ? await store.getMany(keys) : {};
+  const values = await readValues(store, keys);
 
   const livePages: Ledger['livePages'] = {};
   const changes: Change[] = [];
