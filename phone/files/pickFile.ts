@@ -1,12 +1,12 @@
 import { Platform } from 'react-native';
-import { read, stat } from '@dr.pogodin/react-native-fs';
+import { moveFile, read, stat } from '@dr.pogodin/react-native-fs';
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
 
 import type { PickedFile } from '@app/services/files';
 
 import { folderOf, pathOf } from './paths';
-import { discard } from './temporary';
+import { discard, temporaryFile } from './temporary';
 import { unlessCancelled } from './unlessCancelled';
 
 interface LocalCopy {
@@ -21,7 +21,9 @@ export async function pickFile(): Promise<PickedFile | null> {
 
   const [file] = picked;
   const copy =
-    Platform.OS === 'ios' ? importedCopy(file.uri) : copyOnDemand(file.uri);
+    Platform.OS === 'ios'
+      ? await moveToUniquePath(file.uri)
+      : copyOnDemand(file.uri);
   // Some Android providers don't say how large a file is.
   const size = file.size ?? (await stat(await copy.path())).size;
 
@@ -38,10 +40,11 @@ export async function pickFile(): Promise<PickedFile | null> {
   };
 }
 
-/** The iOS picker has already put a copy in the temporary folder. */
-function importedCopy(uri: string): LocalCopy {
-  const path = pathOf(uri);
-  return { path: () => Promise.resolve(path), discard: () => discard(path) };
+/** The iOS picker names its copy after the file, so a second pick of that file would share the path. */
+async function moveToUniquePath(uri: string): Promise<LocalCopy> {
+  const file = await temporaryFile('picked');
+  await moveFile(pathOf(uri), file.path);
+  return { path: () => Promise.resolve(file.path), discard: file.discard };
 }
 
 /** Android lends the original, so a file refused for its size is never copied. */

@@ -95,6 +95,17 @@ describe('picking a file', () => {
     await expect(pickFile()).rejects.toThrow('NULL_PRESENTER');
   });
 
+  if (onIos) {
+    it('keeps a second pick of the same file when the first is discarded', async () => {
+      const firstPick = await choose('old');
+      const secondPick = await choose('new');
+
+      await firstPick.discard();
+
+      expect(Buffer.from(await secondPick.read(0, 3)).toString()).toBe('new');
+    });
+  }
+
   if (!onIos) {
     it('copies once for many reads', async () => {
       const file = await choose(everyByte);
