@@ -16,7 +16,10 @@ const project = (displayName, platform, folders) => ({
   preset: '@react-native/jest-preset',
   haste: { ...preset.haste, defaultPlatform: platform },
   testMatch: folders.map(folder => `<rootDir>/test/${folder}/**/*.test.ts?(x)`),
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    './test/support/jestSetup.ts',
+  ],
   transform: {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { KeyboardAvoidingRoot } from './components/KeyboardAvoidingRoot';
 import { FeedbackHost } from './components/overlays/Feedback';
 import { CrashScreen, UnreadableScreen } from './features/recovery';
 import { Navigator } from './navigation/Navigator';
@@ -35,9 +36,11 @@ export function App({ services, onReady }: Props) {
           <SafeAreaProvider>
             <ThemeProvider dark={dark}>
               <ErrorBoundary FallbackComponent={CrashScreen} onError={onReady}>
-                <FeedbackHost>
-                  <Counter dark={dark} onReady={onReady} />
-                </FeedbackHost>
+                <KeyboardAvoidingRoot>
+                  <FeedbackHost>
+                    <Counter dark={dark} onReady={onReady} />
+                  </FeedbackHost>
+                </KeyboardAvoidingRoot>
               </ErrorBoundary>
             </ThemeProvider>
           </SafeAreaProvider>

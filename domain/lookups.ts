@@ -5,7 +5,7 @@ import type { Hold } from './hold';
 import { memoize } from './memoize';
 import type { Records } from './records';
 import type { Booking, RentalEvent } from './rental';
-import { compareTags, tagKey } from './tags';
+import { compareTags, stripReaderPrefix, tagKey } from './tags';
 
 const casesByTag = memoize(
   (cases: Records['cases']) =>
@@ -30,6 +30,17 @@ export const inTagOrder = memoize((cases: Records['cases']) =>
 
 export function caseWithTag(records: Records, tag: string): Case | undefined {
   return casesByTag(records.cases).get(tagKey(tag));
+}
+
+/** Looks up a tag that was typed into a search box, by hand or by a hardware scanner. */
+export function findCaseByTypedTag(
+  records: Records,
+  input: string,
+): Case | undefined {
+  return (
+    caseWithTag(records, input) ??
+    caseWithTag(records, stripReaderPrefix(input))
+  );
 }
 
 export function bookingsOf(records: Records, caseId: Id): Booking[] {

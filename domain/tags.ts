@@ -43,10 +43,12 @@ const READER_PREFIX: Record<TagFormat, RegExp> = {
   'code-128': /^\]C\d/,
 };
 
-/** What a hardware scanner typed, which does not say what format it read. */
-export function withoutReaderPrefix(typed: string): string {
-  const prefix = Object.values(READER_PREFIX).find(each => each.test(typed));
-  return prefix ? typed.replace(prefix, '') : typed;
+/** Strips the symbology identifier of any format, since a hardware scanner's input names no format. */
+export function stripReaderPrefix(input: string): string {
+  const prefix = Object.values(READER_PREFIX).find(pattern =>
+    pattern.test(input),
+  );
+  return prefix ? input.replace(prefix, '') : input;
 }
 
 /** The different codes in one picture, without the reader's own framing. */

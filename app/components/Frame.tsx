@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -30,10 +30,7 @@ export function Frame({
   const sides = { paddingLeft: left, paddingRight: right };
   const bar = { backgroundColor: palette.card, borderColor: palette.separator };
   return (
-    // Android draws edge to edge and no longer resizes for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottom}
+    <View
       style={[
         layout.fill,
         { paddingTop: top, backgroundColor: palette.ground },
@@ -71,7 +68,7 @@ export function Frame({
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

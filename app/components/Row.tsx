@@ -43,10 +43,10 @@ export function Row({
     <RowFrame lead={icon && <IconTile name={icon} tone={tone} />}>
       <View style={styles.line}>
         <View style={styles.content}>
-          <View style={styles.words}>
+          <View style={styles.textColumn}>
             {chips?.length ? (
               <View style={layout.wrapping}>
-                <Text style={styles.besideChips}>{title}</Text>
+                <Text style={styles.titleWithChips}>{title}</Text>
                 {chips.map(chip => (
                   <Chip key={chip.label} {...chip} />
                 ))}
@@ -141,7 +141,9 @@ const styles = StyleSheet.create({
     columnGap: 8,
     paddingVertical: 5,
   },
-  words: { flexGrow: 1, flexShrink: 1, paddingVertical: 4 },
-  besideChips: { flexGrow: 1 },
+  // No `flexShrink` on these two: Yoga gives a lone child that both grows and
+  // shrinks a flex basis of 0, and then squeezes it instead of wrapping its siblings.
+  textColumn: { flexGrow: 1, maxWidth: '100%', paddingVertical: 4 },
+  titleWithChips: { flexGrow: 1, flexShrink: 0 },
   value: { marginLeft: 'auto', paddingVertical: 4 },
 });

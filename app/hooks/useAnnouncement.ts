@@ -1,9 +1,16 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the phone's screen reader say the message whenever it changes. */
+/** Queues `message` for the screen reader. Without `queue`, VoiceOver cuts off the previous message. */
+export function announceMessage(message: string) {
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+    queue: true,
+  });
+}
+
+/** Announces `message` each time it changes. */
 export function useAnnouncement(message: string | undefined) {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announceMessage(message);
   }, [message]);
 }

@@ -5,11 +5,6 @@ import { render, screen } from '@testing-library/react-native';
 
 import { PhoneApp } from '../../phone/PhoneApp';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-
 const { RNAsyncStorage, RNBootSplash } = NativeModules;
 
 it('keeps the launch screen up until the records have loaded', async () => {

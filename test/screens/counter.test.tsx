@@ -5,10 +5,6 @@ import { openCounter } from '../support/counter';
 import { memoryStore } from '../support/memoryStore';
 import { fixedTagReader, renderApp } from '../support/renderApp';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
 jest.useFakeTimers();
 
 const TAG = { format: 'qr', value: 'C-0042' };

@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog as PaperDialog } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { layout, MARGIN } from '@app/theme/metrics';
@@ -10,6 +11,9 @@ import { type Action, Button, ButtonRow } from '../Button';
 import { ScrollBody } from '../ScrollBody';
 import { Detail, Heading } from '../Text';
 import { Overlay } from './Overlay';
+
+const MAX_WIDTH = 420;
+const MIN_MARGIN = 14;
 
 export interface DialogProps {
   title: string;
@@ -33,44 +37,55 @@ export function Dialog({
   hasAutoFocus,
 }: DialogProps) {
   const borderColor = usePalette().separator;
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  // The container is shorter than the window while the keyboard is open.
+  const [container, setContainer] = useState({ width, height });
+  // Absolute sizes: on iOS, Paper nests two views, and would resolve a percentage against the dialog itself.
+  const size = {
+    width: Math.min(MAX_WIDTH, container.width - 2 * MIN_MARGIN),
+    maxHeight: container.height - insets.top - insets.bottom - 2 * MIN_MARGIN,
+  };
+
   useAnnouncement(title);
   return (
     <Overlay label={title} onDismiss={onDismiss} hasAutoFocus={hasAutoFocus}>
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <View style={layout.fill}>
-          {/* A stray tap beside a form must not throw away what was typed. */}
-          <PaperDialog
-            visible
-            dismissable={!!onDismiss && !hasAutoFocus}
-            dismissableBackButton={!!onDismiss}
-            onDismiss={onDismiss}
-            style={[styles.dialog, { borderColor }]}
-          >
-            <ScrollBody style={styles.body}>
-              <DialogBlock>
-                <Heading level={2} variant="title">
-                  {title}
-                </Heading>
-                {!!message && <Detail>{message}</Detail>}
-              </DialogBlock>
-              {children}
-            </ScrollBody>
-            {onDismiss && (
-              <DialogBlock>
-                <ButtonRow>
-                  <Button
-                    kind="tinted"
-                    tone="secondary"
-                    label={dismissLabel}
-                    onPress={onDismiss}
-                  />
-                  {confirm && <Button {...confirm} />}
-                </ButtonRow>
-              </DialogBlock>
-            )}
-          </PaperDialog>
-        </View>
-      </KeyboardAvoidingView>
+      <View
+        style={layout.fill}
+        onLayout={({ nativeEvent }) => setContainer(nativeEvent.layout)}
+      >
+        {/* A stray tap beside a form must not throw away what was typed. */}
+        <PaperDialog
+          visible
+          dismissable={!!onDismiss && !hasAutoFocus}
+          dismissableBackButton={!!onDismiss}
+          onDismiss={onDismiss}
+          style={[styles.dialog, size, { borderColor }]}
+        >
+          <ScrollBody style={styles.body}>
+            <DialogBlock>
+              <Heading level={2} variant="title">
+                {title}
+              </Heading>
+              {!!message && <Detail>{message}</Detail>}
+            </DialogBlock>
+            {children}
+          </ScrollBody>
+          {onDismiss && (
+            <DialogBlock>
+              <ButtonRow>
+                <Button
+                  kind="tinted"
+                  tone="secondary"
+                  label={dismissLabel}
+                  onPress={onDismiss}
+                />
+                {confirm && <Button {...confirm} />}
+              </ButtonRow>
+            </DialogBlock>
+          )}
+        </PaperDialog>
+      </View>
     </Overlay>
   );
 }
@@ -83,9 +98,6 @@ export function DialogBlock({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
-    width: '92%',
-    maxWidth: 420,
-    maxHeight: '94%',
     marginHorizontal: 0,
     marginVertical: 0,
     borderRadius: 16,

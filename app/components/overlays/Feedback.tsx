@@ -1,18 +1,14 @@
 import { createContext, type ReactNode, use, useMemo, useState } from 'react';
-import {
-  AccessibilityInfo,
-  KeyboardAvoidingView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import { announceMessage } from '@app/hooks/useAnnouncement';
 import { layout, RADIUS } from '@app/theme/metrics';
 
 import { Meter } from '../Meter';
 import { Dialog, DialogBlock } from './Dialog';
-import { letScreenDraw } from './letScreenDraw';
 import { OverlayHost } from './Overlay';
+import { yieldToEventLoop } from './timeSlicing';
 
 /** Takes how much is done, from 0 to 1. */
 export type ReportProgress = (done: number) => void;
@@ -42,14 +38,14 @@ export function FeedbackHost({ children }: { children: ReactNode }) {
   const feedback = useMemo<Feedback>(
     () => ({
       toast(message) {
-        AccessibilityInfo.announceForAccessibility(message);
+        announceMessage(message);
         setToast(last => ({ message, count: (last?.count ?? 0) + 1 }));
       },
       async withProgress(title, work) {
         setPercent(0);
         setTask(title);
         try {
-          await letScreenDraw();
+          await yieldToEventLoop();
           return await work(done => setPercent(Math.floor(done * 100)));
         } finally {
           setTask(undefined);
@@ -71,7 +67,7 @@ export function FeedbackHost({ children }: { children: ReactNode }) {
           </Dialog>
         )}
       </OverlayHost>
-      <KeyboardAvoidingView behavior="padding" style={styles.toastLayer}>
+      <View style={styles.toastLayer}>
         <View style={[layout.fill, layout.column, styles.aboveBottomBar]}>
           {toast && (
             <Snackbar
@@ -87,7 +83,7 @@ export function FeedbackHost({ children }: { children: ReactNode }) {
             </Snackbar>
           )}
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </FeedbackContext>
   );
 }

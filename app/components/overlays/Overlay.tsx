@@ -11,6 +11,7 @@ import {
   useState,
 } from 'react';
 import {
+  AccessibilityInfo,
   BackHandler,
   Keyboard,
   Platform,
@@ -61,7 +62,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
 
 interface Props {
   label: string;
-  /** Called by Android's back button and the Escape key. */
+  /** Called by Android's back button, VoiceOver's escape gesture and the Escape key. */
   onDismiss?: () => void;
   /** Set when a field inside takes the focus itself. */
   hasAutoFocus?: boolean;
@@ -90,7 +91,8 @@ function Layer({ label, onDismiss, hasAutoFocus, children }: Props) {
   useLayoutEffect(() => addOverlay?.(id), [addOverlay, id]);
 
   useEffect(() => {
-    if (!hasAutoFocus && !isCovered) view.current?.focus();
+    if (hasAutoFocus || isCovered || !view.current) return;
+    AccessibilityInfo.sendAccessibilityEvent(view.current, 'focus');
   }, [hasAutoFocus, isCovered]);
 
   useEffect(() => {
@@ -110,6 +112,7 @@ function Layer({ label, onDismiss, hasAutoFocus, children }: Props) {
       aria-label={label}
       tabIndex={-1}
       collapsable={false}
+      onAccessibilityEscape={onDismiss}
       onKeyDownCapture={({ nativeEvent }) =>
         nativeEvent.key === 'Escape' && onDismiss?.()
       }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { tagSchema } from '@domain/fields';
-import { caseWithTag } from '@domain/lookups';
+import { type Id, tagSchema } from '@domain/fields';
+import { caseWithTag, findCaseByTypedTag } from '@domain/lookups';
 import { rentalAtHand } from '@domain/rentalAtHand';
-import { excerpt, type TagReading, withoutReaderPrefix } from '@domain/tags';
+import { excerpt, type TagReading } from '@domain/tags';
 import { Dialog } from '@app/components/overlays/Dialog';
 import { useTagCapture } from '@app/features/tags';
 import { useToday } from '@app/hooks/useToday';
@@ -17,16 +17,20 @@ export function useTagLookup() {
   const today = useToday();
   const [unknownTag, setUnknownTag] = useState<string>();
 
-  /** Only a reading proves that the case is here, so only a reading starts its return. */
-  function open(tag: string, reading?: TagReading): boolean {
-    const caseId = caseWithTag(records, tag)?.id;
-    if (!caseId) return false;
+  /** Starts a return only with a `reading`, which proves that the case is at the counter. */
+  function openCase(caseId: Id, reading?: TagReading) {
     const rental = rentalAtHand(records, caseId, today);
     if (!rental) stack.navigate('Case', { caseId });
     else if (reading && rental.status === 'handed_out')
       stack.navigate('Return', { rentalId: rental.id, reading });
     else stack.navigate('Rental', { rentalId: rental.id });
-    return true;
+  }
+
+  /** Returns whether `input` is the tag of a case. */
+  function openTypedTag(input: string): boolean {
+    const suitcase = findCaseByTypedTag(records, input);
+    if (suitcase) openCase(suitcase.id);
+    return suitcase !== undefined;
   }
 
   const capture = useTagCapture(
@@ -38,7 +42,9 @@ export function useTagLookup() {
         });
         return false;
       }
-      if (!open(reading.tag, reading)) setUnknownTag(reading.tag);
+      const suitcase = caseWithTag(records, reading.tag);
+      if (suitcase) openCase(suitcase.id, reading);
+      else setUnknownTag(reading.tag);
       return true;
     },
   );
@@ -62,10 +68,5 @@ export function useTagLookup() {
     </>
   );
 
-  return {
-    scan: capture.scan,
-    openTyped: (typed: string) =>
-      open(typed) || open(withoutReaderPrefix(typed)),
-    overlays,
-  };
+  return { scan: capture.scan, openTypedTag, overlays };
 }

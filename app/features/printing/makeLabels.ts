@@ -1,27 +1,30 @@
 import type { TagFormat } from '@domain/tags';
 import type { ReportProgress } from '@app/components/overlays/Feedback';
-import { letScreenDraw } from '@app/components/overlays/letScreenDraw';
+import {
+  mapInTimeSlices,
+  yieldToEventLoop,
+} from '@app/components/overlays/timeSlicing';
 
-import type { Label, Misfit } from './fitLabel';
 import type { Paper } from './labelStock';
 
 export async function makeLabels(
   tags: string[],
   format: TagFormat,
   paper: Paper,
-  report?: ReportProgress,
+  reportProgress?: ReportProgress,
 ) {
+  // The first import blocks the thread while the encoder loads, so the screen draws first.
+  await yieldToEventLoop();
   const { fitLabel } = await import('./fitLabel');
-  const labels: Label[] = [];
-  const misfits: Misfit[] = [];
-  for (const [index, tag] of tags.entries()) {
-    await letScreenDraw();
-    const fitted = fitLabel(tag, format, paper);
-    if ('problem' in fitted) misfits.push(fitted);
-    else labels.push(fitted);
-    report?.((index + 1) / tags.length);
-  }
-  return { labels, misfits };
+  const results = await mapInTimeSlices(
+    tags,
+    tag => fitLabel(tag, format, paper),
+    reportProgress,
+  );
+  return {
+    labels: results.filter(result => 'svg' in result),
+    misfits: results.filter(result => 'problem' in result),
+  };
 }
 
 export type MadeLabels = Awaited<ReturnType<typeof makeLabels>>;

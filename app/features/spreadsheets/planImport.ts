@@ -3,10 +3,12 @@ import type { Id } from '@domain/fields';
 import { caseWithTag } from '@domain/lookups';
 import type { Records } from '@domain/records';
 import { excerpt, tagKey } from '@domain/tags';
+import type { ReportProgress } from '@app/components/overlays/Feedback';
+import { mapInTimeSlices } from '@app/components/overlays/timeSlicing';
 
 import { COLUMNS, type Field, FIELDS } from './caseColumns';
 import type { Mapping } from './mapping';
-import type { Table } from './readTable';
+import type { Table, TableRow } from './readTable';
 
 type Verdict =
   | { verdict: 'new'; details: CaseDetails; id?: undefined }
@@ -27,40 +29,43 @@ type Cells = Partial<Record<Field, string>>;
 /** No valid cell comes near this, and reading a longer one could take a while. */
 const MAX_CELL_LENGTH = 20_000;
 
-/** What importing the table would do, row by row. Nothing is saved. */
+/** Validates each row against `records`, and returns what importing it would do. Saves nothing. */
 export function planImport(
   { headers, rows }: Table,
   mapping: Mapping,
   records: Records,
-): PlannedRow[] {
-  const firstLines = new Map<string, number>();
-  // Exports that leave their last headers blank have wider rows throughout.
-  const width = Math.max(
+  reportProgress?: ReportProgress,
+): Promise<PlannedRow[]> {
+  const firstLineByTag = new Map<string, number>();
+  // If the last headers are blank, every row has more cells than the header.
+  const columnCount = Math.max(
     headers.length,
     rows.length > 1 ? Math.min(...rows.map(({ cells }) => cells.length)) : 0,
   );
 
-  return rows.map(({ line, cells: all }) => {
-    const cells = pickCells(all, mapping);
+  function planRow({ line, cells: rowCells }: TableRow): PlannedRow {
+    const cells = pickCells(rowCells, mapping);
     const tag = String(COLUMNS.tag.read(cells.tag ?? ''));
-    const refused = (cause: string): PlannedRow => ({
+    const refuseRow = (cause: string): PlannedRow => ({
       line,
       tag,
       verdict: 'refused',
       cause,
     });
 
-    if (tag === '') return refused('No tag.');
-    const firstLine = firstLines.get(tagKey(tag));
-    if (firstLine) return refused(`The tag repeats line ${firstLine}.`);
-    firstLines.set(tagKey(tag), line);
-    if (all.slice(width).some(Boolean)) {
-      return refused(
+    if (tag === '') return refuseRow('No tag.');
+    const firstLine = firstLineByTag.get(tagKey(tag));
+    if (firstLine) return refuseRow(`The tag repeats line ${firstLine}.`);
+    firstLineByTag.set(tagKey(tag), line);
+    if (rowCells.slice(columnCount).some(Boolean)) {
+      return refuseRow(
         'The row has more cells than the header. Put quotes around any value that holds the separator.',
       );
     }
-    return { line, tag, ...judge(tag, cells, records) };
-  });
+    return { line, tag, ...validateRow(tag, cells, records) };
+  }
+
+  return mapInTimeSlices(rows, planRow, reportProgress);
 }
 
 function pickCells(all: string[], mapping: Mapping): Cells {
@@ -75,7 +80,7 @@ function pickCells(all: string[], mapping: Mapping): Cells {
   return cells;
 }
 
-function judge(tag: string, cells: Cells, records: Records): Verdict {
+function validateRow(tag: string, cells: Cells, records: Records): Verdict {
   const given: Partial<Record<Field, unknown>> = {};
   for (const field of FIELDS) {
     const cell = cells[field];

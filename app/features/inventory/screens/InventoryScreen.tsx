@@ -6,7 +6,7 @@ import {
   caseStatus,
 } from '@domain/availability';
 import { CATEGORIES, CATEGORY_NAMES } from '@domain/case';
-import { caseWithTag, inTagOrder } from '@domain/lookups';
+import { findCaseByTypedTag, inTagOrder } from '@domain/lookups';
 import { caseSearch } from '@domain/search';
 import { type Action, Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
@@ -46,7 +46,7 @@ export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>) {
   }
 
   function openTag(tag: string) {
-    const suitcase = caseWithTag(records, tag);
+    const suitcase = findCaseByTypedTag(records, tag);
     if (!suitcase) return;
     setQuery('');
     navigation.navigate('Case', { caseId: suitcase.id });

@@ -62,7 +62,7 @@ export function JourneysScreen({ navigation }: ScreenProps<'Journeys'>) {
               label="Search traveller or tag"
               value={query}
               onChange={setQuery}
-              onSubmit={typed => lookup.openTyped(typed) && setQuery('')}
+              onSubmit={input => lookup.openTypedTag(input) && setQuery('')}
             />
             {cases.size + rentals.size > 0 && (
               <TodayTiles

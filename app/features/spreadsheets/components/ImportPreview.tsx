@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { importCases } from '@domain/commands/cases';
@@ -17,8 +17,8 @@ import { useServices } from '@app/services/Services';
 import { useRecords } from '@app/store/hooks';
 import { layout } from '@app/theme/metrics';
 
-import { recogniseColumns } from '../mapping';
-import { planImport } from '../planImport';
+import type { Mapping } from '../mapping';
+import { planImport, type PlannedRow } from '../planImport';
 import type { Table } from '../readTable';
 import { ColumnsGroup } from './ColumnsGroup';
 import { PreviewRow, VERDICTS } from './PreviewRow';
@@ -26,26 +26,31 @@ import { PreviewRow, VERDICTS } from './PreviewRow';
 interface Props {
   fileName: string;
   table: Table;
+  initialPreview: { mapping: Mapping; plan: PlannedRow[] };
   onChooseFile: () => unknown;
 }
 
-export function ImportPreview({ fileName, table, onChooseFile }: Props) {
+export function ImportPreview({
+  fileName,
+  table,
+  initialPreview,
+  onChooseFile,
+}: Props) {
   const { newId } = useServices();
   const { toast, withProgress } = useFeedback();
   const run = useCommand();
   const finish = useFinish();
-  // Held still, or saving would plan the whole import again on the way out.
-  const [records] = useState(useRecords());
-  const [mapping, setMapping] = useState(() =>
-    recogniseColumns(table.headers, table.rows),
-  );
-
-  const plan = useMemo(
-    () => planImport(table, mapping, records),
-    [table, mapping, records],
-  );
+  const records = useRecords();
+  const [{ mapping, plan }, setPreview] = useState(initialPreview);
   const byVerdict = groupBy(plan, row => row.verdict);
   const toSave = plan.filter(row => 'details' in row);
+
+  async function changeMapping(newMapping: Mapping) {
+    const newPlan = await withProgress('Checking the rows', reportProgress =>
+      planImport(table, newMapping, records, reportProgress),
+    );
+    setPreview({ mapping: newMapping, plan: newPlan });
+  }
 
   async function confirm() {
     const edits = toSave.map(({ id = newId(), details }) => ({ id, details }));
@@ -93,7 +98,7 @@ export function ImportPreview({ fileName, table, onChooseFile }: Props) {
             <ColumnsGroup
               table={table}
               mapping={mapping}
-              onChange={setMapping}
+              onChange={newMapping => void changeMapping(newMapping)}
             />
           </>
         }

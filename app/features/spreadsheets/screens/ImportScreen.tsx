@@ -6,15 +6,24 @@ import { ActionRow } from '@app/components/Row';
 import { Screen } from '@app/components/Screen';
 import { ScrollBody } from '@app/components/ScrollBody';
 import { useFilePicker } from '@app/hooks/useFilePicker';
+import { useRecords } from '@app/store/hooks';
 
 import { ImportPreview } from '../components/ImportPreview';
+import { recogniseColumns } from '../mapping';
+import { planImport } from '../planImport';
 import { readTable, TABLE_LIMITS } from '../readTable';
 import { useExports } from '../useExports';
 
 export function ImportScreen() {
+  const records = useRecords();
   const { pick, picked, problem } = useFilePicker(
     'Reading the file',
-    readTable,
+    async (file, reportProgress) => {
+      const table = await readTable(file);
+      const mapping = recogniseColumns(table.headers, table.rows);
+      const plan = await planImport(table, mapping, records, reportProgress);
+      return { table, preview: { mapping, plan } };
+    },
   );
   const { saveTemplate } = useExports();
 
@@ -22,7 +31,8 @@ export function ImportScreen() {
     return (
       <ImportPreview
         fileName={picked.file.name}
-        table={picked.content}
+        table={picked.content.table}
+        initialPreview={picked.content.preview}
         onChooseFile={pick}
       />
     );
