@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { KeyboardAvoidingRoot } from './components/KeyboardAvoidingRoot';
+import { DoubleTapGuard } from './components/overlays/DoubleTapGuard';
 import { FeedbackHost } from './components/overlays/Feedback';
 import { CrashScreen, UnreadableScreen } from './features/recovery';
 import { Navigator } from './navigation/Navigator';
@@ -39,6 +40,7 @@ export function App({ services, onReady }: Props) {
                 <KeyboardAvoidingRoot>
                   <FeedbackHost>
                     <Counter dark={dark} onReady={onReady} />
+                    <DoubleTapGuardAfterSave />
                   </FeedbackHost>
                 </KeyboardAvoidingRoot>
               </ErrorBoundary>
@@ -65,4 +67,10 @@ function Counter({
   if (failure) return <UnreadableScreen failure={failure} />;
   // After a restore or an erase, no open screen or form may outlive its records.
   return isReady && <Navigator key={epoch} dark={dark} />;
+}
+
+/** A save replaces the pressed button with the next step's, such as Save return with Close. */
+function DoubleTapGuardAfterSave() {
+  const saveCount = useCounter(state => state.saveCount);
+  return saveCount > 0 && <DoubleTapGuard key={saveCount} />;
 }

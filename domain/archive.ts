@@ -1,9 +1,9 @@
 import type { Day } from './dates';
 import type { Id } from './fields';
 import type { Archived, RecordOf } from './records';
-import type { ClosedRental } from './rental';
+import { type ClosedRental, getRentalPeriod } from './rental';
 
-/** The dates select rentals that were under way on any day between them. */
+/** `from` and `to` select the rentals whose `getRentalPeriod` overlaps that range. */
 export interface ArchiveQuery {
   caseId?: Id;
   from?: Day;
@@ -69,7 +69,6 @@ export function answersQuery(
   if (caseId && record.caseId !== caseId) return false;
   if (!('departDate' in record)) return true;
   if (from && to && to < from) return false;
-  return (
-    (!from || from <= record.returnDate) && (!to || record.departDate <= to)
-  );
+  const { departDate, returnDate } = getRentalPeriod(record);
+  return (!from || from <= returnDate) && (!to || departDate <= to);
 }

@@ -3,6 +3,7 @@ import {
   type Day,
   formatDay,
   formatTrip,
+  getLaterDay,
   overlap,
   type TripDates,
 } from './dates';
@@ -50,11 +51,12 @@ export function handoffObstacle(
   booking: Booking,
   today: Day,
 ): Obstacle | undefined {
-  const obstacles = obstaclesTo(
-    records,
-    booking.caseId,
-    extendTripToToday(booking, today),
-  );
+  // The case is away from today, even if the booking starts later or has already ended.
+  const obstacles = obstaclesTo(records, booking.caseId, {
+    id: booking.id,
+    departDate: today,
+    returnDate: getLaterDay(today, booking.returnDate),
+  });
   return (
     obstacles.find(({ kind }) => kind !== 'date clash') ??
     obstacles.find(

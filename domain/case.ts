@@ -70,6 +70,19 @@ export type Case = z.output<typeof caseSchema>;
 export type DeletedCase = z.output<typeof deletedCaseSchema>;
 export type Piece = Case['pieces'][number];
 
+/** Returns the display name of each flag that is set. */
+export function getFlagNames({
+  cabinSize,
+  roughReady,
+  retired,
+}: CaseDetails): string[] {
+  const names = [];
+  if (cabinSize) names.push('Cabin size');
+  if (roughReady) names.push('Rough-route ready');
+  if (retired) names.push('Retired');
+  return names;
+}
+
 /** Padlock × 1, Packing cube × 3 */
 export function formatPieces(pieces: Piece[]): string {
   return pieces.map(({ name, qty }) => `${name} × ${qty}`).join(', ');

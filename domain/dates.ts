@@ -31,6 +31,14 @@ export function daysBetween(from: Day, to: Day): number {
   return dayjs.utc(to).diff(dayjs.utc(from), 'day');
 }
 
+export function getEarlierDay(a: Day, b: Day): Day {
+  return a < b ? a : b;
+}
+
+export function getLaterDay(a: Day, b: Day): Day {
+  return a > b ? a : b;
+}
+
 export function tripLength({ departDate, returnDate }: TripDates): number {
   return daysBetween(departDate, returnDate) + 1;
 }

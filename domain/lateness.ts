@@ -1,7 +1,12 @@
 import { type Day, daysBetween, tripLength } from './dates';
 import { estimatedTotal } from './money';
 import { plural } from './plural';
-import type { Booking, ClosedRental, Rental } from './rental';
+import {
+  type Booking,
+  type ClosedRental,
+  getRentalPeriod,
+  type Rental,
+} from './rental';
 
 export type Urgency =
   'Leaving today' | 'Not collected' | 'Due today' | 'Overdue';
@@ -29,13 +34,20 @@ function nextStepDay({ status, departDate, returnDate }: Rental): Day {
   return status === 'draft' || status === 'assigned' ? departDate : returnDate;
 }
 
-/** The rental as it turned out, counted from its departure date. Display only. */
-export function actualUse(rental: Booking | ClosedRental, backOn: Day) {
-  const days = Math.max(1, tripLength({ ...rental, returnDate: backOn }));
+/** Counts the days up to `returnedOn`, from the departure date or an earlier handoff. Display only. */
+export function calculateUsage(
+  rental: Booking | ClosedRental,
+  returnedOn: Day,
+) {
+  const { departDate } = getRentalPeriod(rental);
+  const dayCount = Math.max(
+    1,
+    tripLength({ departDate, returnDate: returnedOn }),
+  );
   return {
-    days,
-    daysLate: daysBetween(rental.returnDate, backOn),
-    estimate: estimatedTotal(rental.caseTerms.dailyRate, days),
+    dayCount,
+    daysLate: daysBetween(rental.returnDate, returnedOn),
+    estimate: estimatedTotal(rental.caseTerms.dailyRate, dayCount),
   };
 }
 

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { caseSchema, piecesSchema } from './case';
-import { type TripDates, tripLength } from './dates';
+import {
+  getEarlierDay,
+  getLaterDay,
+  type TripDates,
+  tripLength,
+} from './dates';
 import {
   daySchema,
   idSchema,
@@ -82,6 +87,7 @@ const anyRental = z.object({
   inspection: inspectionSchema.nullable(),
   /** Set in place of an inspection when the case was lost or its tag unreadable. */
   lostReason: reasonSchema.nullable(),
+  handedOutOn: daySchema.nullable(),
   returnedOn: daySchema.nullable(),
   createdAt: instantSchema,
   closedAt: instantSchema.nullable(),
@@ -143,6 +149,15 @@ export type OpenRental = z.output<typeof openRentalSchema>;
 export type ClosedRental = z.output<typeof closedRentalSchema>;
 export type Rental = OpenRental | ClosedRental;
 export type RentalEvent = z.output<typeof eventSchema>;
+
+/** Returns the booked dates, extended to cover an early handoff and a late return. */
+export function getRentalPeriod(rental: Rental): TripDates {
+  const { departDate, returnDate, handedOutOn, returnedOn } = rental;
+  return {
+    departDate: getEarlierDay(departDate, handedOutOn ?? departDate),
+    returnDate: getLaterDay(returnDate, returnedOn ?? returnDate),
+  };
+}
 
 /** How the rental ended, once it has. */
 export function endingOf({ inspection, lostReason }: Rental) {

@@ -32,6 +32,8 @@ export function SearchBox({ label, value, onChange, onSubmit }: Props) {
         value={value}
         onChangeText={onChange}
         onSubmitEditing={event => onSubmit?.(event.nativeEvent.text)}
+        // A hardware scanner then replaces the previous query instead of appending to it.
+        selectTextOnFocus={value !== ''}
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}

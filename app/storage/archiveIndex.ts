@@ -1,9 +1,15 @@
 import { z } from 'zod';
 
 import type { ArchiveQuery } from '@domain/archive';
-import { monthsOf, type TripDates } from '@domain/dates';
+import {
+  getEarlierDay,
+  getLaterDay,
+  monthsOf,
+  type TripDates,
+} from '@domain/dates';
 import { groupBy } from '@domain/groupBy';
 import type { Archived, RecordOf } from '@domain/records';
+import { getRentalPeriod } from '@domain/rental';
 
 import { keyOf, type Manifest, pageNumbers } from './manifest';
 import { decode, type KeyValueStore, readValues } from './values';
@@ -44,8 +50,8 @@ export function archiveIndex(
     const { departDate, returnDate } = manifest.span;
     return pagesUnder(
       monthLabels({
-        departDate: from > departDate ? from : departDate,
-        returnDate: to < returnDate ? to : returnDate,
+        departDate: getLaterDay(from, departDate),
+        returnDate: getEarlierDay(to, returnDate),
       }),
     );
   }
@@ -66,7 +72,7 @@ export function archiveIndex(
       const mentions = placed.flatMap(([row, page]) =>
         [
           caseLabel(row.caseId),
-          ...('departDate' in row ? monthLabels(row) : []),
+          ...('departDate' in row ? monthLabels(getRentalPeriod(row)) : []),
         ].map(label => ({ label, page })),
       );
       const byLabel = groupBy(mentions, ({ label }) => label);
@@ -87,12 +93,11 @@ export function archiveIndex(
 
 export function widenSpan(
   span: TripDates | null,
-  { departDate, returnDate }: TripDates,
+  period: TripDates,
 ): TripDates {
+  if (!span) return period;
   return {
-    departDate:
-      span && span.departDate < departDate ? span.departDate : departDate,
-    returnDate:
-      span && span.returnDate > returnDate ? span.returnDate : returnDate,
+    departDate: getEarlierDay(span.departDate, period.departDate),
+    returnDate: getLaterDay(span.returnDate, period.returnDate),
   };
 }

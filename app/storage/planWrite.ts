@@ -6,6 +6,7 @@ import {
   LIVE,
   SINGLES,
 } from '@domain/records';
+import { getRentalPeriod } from '@domain/rental';
 
 import { archiveIndex, widenSpan } from './archiveIndex';
 import type { Ledger } from './loadLedger';
@@ -64,7 +65,8 @@ export async function planWrite(
   const closedCount = closedCountAfter(manifest.closedCount, changes);
   const span = changes
     .filter(changesTo('closedRentals'))
-    .reduce((sofar, { record }) => widenSpan(sofar, record), manifest.span);
+    .map(({ record }) => getRentalPeriod(record))
+    .reduce(widenSpan, manifest.span);
   const next: Ledger = {
     manifest: { ...manifest, pageCounts, closedCount, span },
     livePages,

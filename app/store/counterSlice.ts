@@ -13,6 +13,7 @@ export interface CounterState {
   epoch: number;
   loadFailure: LoadFailure | null;
   records: Records;
+  saveCount: number;
   /** Goes up when the archive changes, so that lists of it read again. */
   archiveRevision: number;
 }
@@ -21,6 +22,7 @@ const initialState: CounterState = {
   epoch: 0,
   loadFailure: null,
   records: NO_RECORDS,
+  saveCount: 0,
   archiveRevision: 0,
 };
 
@@ -33,6 +35,7 @@ export const counterSlice = createSlice({
       epoch: state.epoch + 1,
       loadFailure: null,
       records: payload,
+      saveCount: state.saveCount,
       archiveRevision: state.archiveRevision + 1,
     }),
     loadFailed(state, { payload }: PayloadAction<LoadFailure>) {
@@ -43,6 +46,7 @@ export const counterSlice = createSlice({
       return {
         ...state,
         records: applyChanges(state.records, payload),
+        saveCount: state.saveCount + 1,
         archiveRevision:
           state.archiveRevision + Number(payload.some(changesTo(...ARCHIVED))),
       };

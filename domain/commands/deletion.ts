@@ -77,25 +77,33 @@ async function detachHolds(
     .map(hold => {
       const detached = {
         rentalId: null,
-        reason: withoutName(hold.reason, traveller),
+        reason: redactName(hold.reason, traveller),
       };
       if (hold.releaseNote === null)
         return update('holds', { ...hold, ...detached });
-      const releaseNote = withoutName(hold.releaseNote, traveller);
+      const releaseNote = redactName(hold.releaseNote, traveller);
       return update('releasedHolds', { ...hold, ...detached, releaseNote });
     });
 }
 
-/** Strikes out the name, but not where it is part of a word: Li stays in "Lid". */
-function withoutName(note: string, name: string): string {
-  const literal = name.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
-  // A lone name may also be a word, as in "will not close", so its case counts.
-  const flags = name.includes(' ') ? 'gi' : 'g';
+/** Replaces the traveller's full `name`, and each word of it, with an ellipsis. */
+function redactName(text: string, name: string): string {
+  const words = name.split(/\s+/).filter(word => word.length > 1);
+  return [name, ...words].reduce(redactPhrase, text);
+}
+
+/** Skips a match inside a longer word: "Li" stays in "Lid". */
+function redactPhrase(text: string, phrase: string): string {
+  const escapedPhrase = phrase.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  // A single word matches case-sensitively, since it may be an ordinary word: "Will" and "will".
+  const flags = phrase.includes(' ') ? 'gi' : 'g';
   const isLetter = (character = '') =>
     character.toLowerCase() !== character.toUpperCase();
-  return note.replace(new RegExp(literal, flags), (found, start: number) =>
-    isLetter(note[start - 1]) || isLetter(note[start + found.length])
-      ? found
-      : '…',
+  return text.replace(
+    new RegExp(escapedPhrase, flags),
+    (match, index: number) =>
+      isLetter(text[index - 1]) || isLetter(text[index + match.length])
+        ? match
+        : '…',
   );
 }

@@ -31,7 +31,12 @@ export function handOut(
   if (mismatch) return refuse(mismatch);
 
   return accept(
-    update('rentals', { ...rental, ...paperwork, status: 'handed_out' }),
+    update('rentals', {
+      ...rental,
+      ...paperwork,
+      status: 'handed_out',
+      handedOutOn: context.today,
+    }),
     log(records, rentalId, context, [
       'handoff',
       `Handoff of ${tag}, tag ${reading.method}`,

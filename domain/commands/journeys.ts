@@ -27,6 +27,7 @@ export function saveJourney(
         accessoriesIn: [],
         inspection: null,
         lostReason: null,
+        handedOutOn: null,
         returnedOn: null,
         createdAt: context.now,
         closedAt: null,

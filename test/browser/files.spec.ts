@@ -30,6 +30,20 @@ test('another system’s list is mapped, previewed, and saved only when confirme
   await expect(clerk.row('A-1')).toContainText('33 L · $4.50 a day');
 });
 
+test('the import preview names the columns that it ignores', async ({
+  clerk,
+}) => {
+  await clerk.tap('Inventory', 'More', 'Import cases');
+  await clerk.chooseFile(
+    'Choose file',
+    fileOf(
+      'cases.csv',
+      'Tag,Type,Colour,Litres,Rate,Status\nA,cabin,red,40,5,Lost',
+    ),
+  );
+  await clerk.sees('Not imported: Colour, Status.');
+});
+
 test('exported cases import back unchanged', async ({ clerk }) => {
   const exported = await clerk.download('Inventory', 'More', 'Export cases');
   await clerk.tap('More', 'Import cases');

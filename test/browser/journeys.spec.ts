@@ -88,7 +88,7 @@ test('a case kept only by a Returned rental offers to close it', async ({
 test.describe('with Ben booked on C-0042 after José', () => {
   test.beforeEach(async ({ clerk }) => {
     await clerk.book('Ben', 'C-0042', { from: '2027-06-16', to: '2027-06-20' });
-    await clerk.sees('booked by José Álvarez');
+    await clerk.sees('can’t be collected early: it is booked by José Álvarez');
     await expect(clerk.button('Start handoff')).toBeDisabled();
     await clerk.goHome();
     await clerk.openRow('José');

@@ -56,6 +56,18 @@ test('a name that is also a word, or part of one, leaves the rest of a hold as i
   );
 });
 
+test('deleting a rental redacts each word of the name from its hold', async () => {
+  const inspection = {
+    ...DAMAGED,
+    reason: 'Zenobia dropped it, says Mr Quist',
+  };
+  const rentalId = await counter.rent(caseId, { traveller }, inspection);
+
+  await counter.must(deleteRental, rentalId);
+
+  expect(counter.holds()[0].reason).toBe('… dropped it, says Mr …');
+});
+
 test('deleting from the archive leaves the name nowhere, whomever it displaced', async () => {
   const id = await counter.book(caseId, { traveller });
   const ben = await counter.book(caseId, { traveller: 'Ben', ...june(16, 20) });

@@ -79,6 +79,17 @@ describe('when Ben has the same case for 16–20 June', () => {
     await counter.handOut(ana);
   });
 
+  test('Ana’s expired booking is refused during his dates', async () => {
+    counter.today = '2027-06-16';
+    await expect(counter.handOut(ana)).rejects.toThrow('booked by Ben');
+  });
+
+  test('Ana’s expired booking does not block his handoff', async () => {
+    counter.today = '2027-06-16';
+    await counter.handOut(ben);
+    expect(counter.rental(ben).status).toBe('handed_out');
+  });
+
   test('he may collect early once Ana has brought it back', async () => {
     await counter.handOut(ana);
     counter.today = '2027-06-13';

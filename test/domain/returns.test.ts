@@ -2,10 +2,10 @@ import { caseStatus } from '@domain/availability';
 import { placeHold } from '@domain/commands/holds';
 import { reportLost } from '@domain/commands/returns';
 import { missingPieces, returnOutcome } from '@domain/inspection';
-import { actualUse, formatLateness } from '@domain/lateness';
+import { calculateUsage, formatLateness } from '@domain/lateness';
 import { endingOf } from '@domain/rental';
 
-import { CLEAN, DAMAGED } from '../support/builders';
+import { CLEAN, DAMAGED, june } from '../support/builders';
 import { openCounter } from '../support/counter';
 
 let counter, caseId, rentalId;
@@ -92,11 +92,27 @@ test.each([
   ['2027-06-14', '1 day early', '32.50'],
   ['2027-06-08', '7 days early', '6.50'],
 ])('back on %s is %s, at %s', (day, lateness, estimate) => {
-  const used = actualUse(counter.rental(rentalId), day);
-  expect([formatLateness(used.daysLate), used.estimate]).toEqual([
+  const usage = calculateUsage(counter.rental(rentalId), day);
+  expect([formatLateness(usage.daysLate), usage.estimate]).toEqual([
     lateness,
     estimate,
   ]);
+});
+
+test.each([
+  ['an early handoff counts from the handoff day', '2027-06-08', 8],
+  ['a late handoff counts from the departure date', '2027-06-12', 6],
+])('days used after %s', async (_, handoffDay, expectedDayCount) => {
+  const id = await counter.book(
+    await counter.addCase({ tag: 'C-2' }),
+    june(10, 15),
+  );
+  counter.today = handoffDay;
+  await counter.handOut(id);
+
+  const usage = calculateUsage(counter.rental(id), '2027-06-15');
+
+  expect(usage.dayCount).toBe(expectedDayCount);
 });
 
 test('a lost case is an exception with a hold and no inspection, and can be closed', async () => {

@@ -165,12 +165,40 @@ describe('import', () => {
   test.each([
     ['Lock x1, Strap ×2', ['Lock 1', 'Strap 2']],
     ['Lock, Strap', ['Lock 1', 'Strap 1']],
-    ['Cube, large x2', ['Cube, large 2']],
+    ['Lock, Cube x3', ['Lock 1', 'Cube 3']],
+    ['Lock, 2 straps', ['Lock 1', 'straps 2']],
+    ['Cube, large x2;', ['Cube, large 2']],
     ['Box2\nStrap (3)', ['Box2 1', 'Strap 3']],
   ])('the pieces %j are %j', (cell, pieces) => {
     expect(
       fromPiecesCell(cell).map(({ name, qty }) => `${name} ${qty}`),
     ).toEqual(pieces);
+  });
+
+  test.each([
+    ['Retired', 'yes', true],
+    ['Retired', 'Active', false],
+    ['Inactive', 'yes', true],
+    ['Active', 'no', true],
+    ['Active?', 'yes', false],
+    ['is_active', 'FALSE', true],
+    ['Active', '', false],
+    ['Active', 'Retired', true],
+  ])(
+    'the column %j with the value %j sets retired to %s',
+    async (header, value, expected) => {
+      const [details] = await casesIn(
+        `Tag,Category,Capacity,Rate,${header}\nA,cabin,40,5,${value}`,
+      );
+      expect(details.retired).toBe(expected);
+    },
+  );
+
+  test('a tag in scientific notation is refused', async () => {
+    const [row] = await plan(
+      'Tag,Category,Capacity,Rate\n1.23457E+11,cabin,40,5',
+    );
+    expect(row.cause).toContain('rounded this tag');
   });
 
   test('each bad row is named by its line in the file and its cause', async () => {

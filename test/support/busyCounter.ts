@@ -16,12 +16,14 @@ async function build() {
       departDate,
       returnDate: addDays(departDate, index % 40),
     };
+    counter.today = departDate;
     await counter.close(
       await counter.rent(caseId, journey, index % 10 ? CLEAN : DAMAGED),
     );
     if (caseId !== 'rare' && index % 10 === 0)
       await counter.release(counter.holds().at(-1));
   }
+  counter.today = '2027-06-10';
   await counter.handOut(await counter.book('b', { traveller: 'Still Away' }));
   return counter.storage.values;
 }

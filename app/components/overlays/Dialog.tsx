@@ -10,6 +10,7 @@ import { usePalette } from '@app/theme/palette';
 import { type Action, Button, ButtonRow } from '../Button';
 import { ScrollBody } from '../ScrollBody';
 import { Detail, Heading } from '../Text';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Overlay } from './Overlay';
 
 const MAX_WIDTH = 420;
@@ -85,6 +86,7 @@ export function Dialog({
             </DialogBlock>
           )}
         </PaperDialog>
+        {confirm?.tone === 'red' && <DoubleTapGuard />}
       </View>
     </Overlay>
   );

@@ -5,31 +5,24 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 
-import { Dialog } from './Dialog';
+import { DiscardDialog } from './DiscardDialog';
 
 /** Asks before the clerk backs out of a screen with unsaved changes. */
 export function DiscardGuard({ when }: { when: boolean }) {
   const navigation = useNavigation();
-  const [heldBack, setHeldBack] = useState<NavigationAction>();
+  const [pendingAction, setPendingAction] = useState<NavigationAction>();
 
   usePreventRemove(when, ({ data: { action } }) => {
     // A screen that has saved leaves by resetting the stack: see useFinish.
     if (action.type === 'RESET') navigation.dispatch(action);
-    else setHeldBack(action);
+    else setPendingAction(action);
   });
 
-  if (!heldBack) return null;
+  if (!pendingAction) return null;
   return (
-    <Dialog
-      title="Discard changes?"
-      message="What you entered here has not been saved."
-      dismissLabel="Keep editing"
-      onDismiss={() => setHeldBack(undefined)}
-      confirm={{
-        label: 'Discard',
-        tone: 'red',
-        onPress: () => navigation.dispatch(heldBack),
-      }}
+    <DiscardDialog
+      onDiscard={() => navigation.dispatch(pendingAction)}
+      onKeepEditing={() => setPendingAction(undefined)}
     />
   );
 }

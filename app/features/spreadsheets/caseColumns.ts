@@ -12,7 +12,7 @@ interface Column {
   aliases: string[];
   write: (details: CaseDetails) => string | number;
   /** Only undoes the ways people write a value. The case's own schema judges it. */
-  read: (cell: string) => unknown;
+  read: (cell: string, header?: string) => unknown;
 }
 
 const yesNo = (flag: boolean) => (flag ? 'yes' : 'no');
@@ -23,6 +23,15 @@ function readFlag(cell: string): boolean | string {
   return /^(|no|n|false|f|0|-|nein|falsch|non|faux|falso)$/.test(fold(cell))
     ? false
     : cell;
+}
+
+/** Also accepts a status word, and inverts the flag in a column whose `header` is "Active". */
+function readRetired(cell: string, header = ''): boolean | string {
+  if (/^(retired|inactive|archived)$/.test(fold(cell))) return true;
+  if (/^(|active|available|in service)$/.test(fold(cell))) return false;
+  const flag = readFlag(cell);
+  const isActiveColumn = /^(is.?)?active/.test(fold(header));
+  return isActiveColumn && typeof flag === 'boolean' ? !flag : flag;
 }
 
 const CURRENCY = String.raw`(?:[A-Z]{0,2}[$¢-¥\u20A0-\u20CF฿]|[A-Z]{3}|kr\.?|Fr\.|zł|Kč)`;
@@ -117,9 +126,9 @@ export const COLUMNS: Record<Field, Column> = {
   },
   retired: {
     header: 'Retired',
-    aliases: ['is retired', 'inactive', 'archived'],
+    aliases: ['is retired', 'inactive', 'archived', 'active', 'is active'],
     write: ({ retired }) => yesNo(retired),
-    read: readFlag,
+    read: readRetired,
   },
 };
 

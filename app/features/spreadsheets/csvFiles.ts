@@ -4,6 +4,7 @@ import type { Batch } from '@domain/archive';
 import type { CaseDetails } from '@domain/case';
 import { type Day, dayOf, tripLength } from '@domain/dates';
 import { missingPieces, PART_NAMES, PARTS } from '@domain/inspection';
+import { calculateUsage } from '@domain/lateness';
 import {
   bookedTotal,
   type ClosedRental,
@@ -94,7 +95,13 @@ const ARCHIVE_COLUMNS: [
     'Reason',
     rental => toTextCell(rental.lostReason ?? rental.inspection?.reason ?? ''),
   ],
+  ['Handed out on', rental => rental.handedOutOn],
   ['Returned on', rental => rental.returnedOn],
+  [
+    'Estimate for days used',
+    rental =>
+      rental.returnedOn && calculateUsage(rental, rental.returnedOn).estimate,
+  ],
   ['Closed on', rental => dayOf(rental.closedAt)],
 ];
 

@@ -45,3 +45,16 @@ export function columnName(headers: string[], column: number): string {
     ? header
     : `${header} (column ${column + 1})`;
 }
+
+/** Returns the non-blank headers of the columns that no field reads. */
+export function getUnusedHeaders(
+  headers: string[],
+  mapping: Mapping,
+): string[] {
+  const usedColumns = Object.values(mapping).flatMap(source =>
+    source && 'column' in source ? [source.column] : [],
+  );
+  return headers.filter(
+    (header, column) => header !== '' && !usedColumns.includes(column),
+  );
+}

@@ -13,23 +13,20 @@ export function toPiecesCell(pieces: Piece[]): string {
 }
 
 export function fromPiecesCell(cell: string) {
-  return split(cell)
+  return splitEntries(cell)
     .map(entry => entry.trim().replaceAll(';;', ';'))
     .filter(entry => !/^(|-|none|n\/a)$/i.test(entry))
-    .map(entry => counted(entry) ?? { name: entry, qty: '1' });
+    .map(entry => parseQuantity(entry) ?? { name: entry, qty: '1' });
 }
 
-function split(cell: string): string[] {
+function splitEntries(cell: string): string[] {
   if (cell.includes(';')) return cell.match(/(?:;;|[^;])+/g) ?? [];
   if (cell.includes('\n')) return cell.split('\n');
-  // "Lock x1, Strap x2" and "Lock, Strap" are lists. "Cube, large x2" is one piece.
-  const entries = cell.split(/,(?!\d+$)/);
-  const areAlike =
-    new Set(entries.map(entry => !counted(entry.trim()))).size === 1;
-  return areAlike ? entries : [cell];
+  // A comma before trailing digits is a decimal comma, as in "Strap x1,5".
+  return cell.split(/,(?!\d+$)/);
 }
 
-function counted(entry: string) {
+function parseQuantity(entry: string) {
   const last = QUANTITY_LAST.exec(entry);
   if (last) return { name: last[1], qty: last[2] };
   const first = QUANTITY_FIRST.exec(entry);

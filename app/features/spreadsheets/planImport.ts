@@ -24,10 +24,13 @@ type Verdict =
 
 export type PlannedRow = { line: number; tag: string } & Verdict;
 
-type Cells = Partial<Record<Field, string>>;
+/** `header` is absent for a value that was given for all rows. */
+type Cells = Partial<Record<Field, { text: string; header?: string }>>;
 
 /** No valid cell comes near this, and reading a longer one could take a while. */
 const MAX_CELL_LENGTH = 20_000;
+/** How a spreadsheet saves a long numeric tag, such as 1.23457E+11. Its last digits are lost. */
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d\d$/;
 
 /** Validates each row against `records`, and returns what importing it would do. Saves nothing. */
 export function planImport(
@@ -44,8 +47,9 @@ export function planImport(
   );
 
   function planRow({ line, cells: rowCells }: TableRow): PlannedRow {
-    const cells = pickCells(rowCells, mapping);
-    const tag = String(COLUMNS.tag.read(cells.tag ?? ''));
+    const cells = pickCells(rowCells, headers, mapping);
+    const tagCell = cells.tag?.text ?? '';
+    const tag = String(COLUMNS.tag.read(tagCell));
     const refuseRow = (cause: string): PlannedRow => ({
       line,
       tag,
@@ -54,6 +58,11 @@ export function planImport(
     });
 
     if (tag === '') return refuseRow('No tag.');
+    if (SCIENTIFIC_NOTATION.test(tagCell)) {
+      return refuseRow(
+        'The spreadsheet has rounded this tag as a number. Format the column as text and type the tag again.',
+      );
+    }
     const firstLine = firstLineByTag.get(tagKey(tag));
     if (firstLine) return refuseRow(`The tag repeats line ${firstLine}.`);
     firstLineByTag.set(tagKey(tag), line);
@@ -68,14 +77,21 @@ export function planImport(
   return mapInTimeSlices(rows, planRow, reportProgress);
 }
 
-function pickCells(all: string[], mapping: Mapping): Cells {
+function pickCells(
+  rowCells: string[],
+  headers: string[],
+  mapping: Mapping,
+): Cells {
   const cells: Cells = {};
   for (const field of FIELDS) {
     const source = mapping[field];
     if (!source) continue;
-    const cell =
-      'value' in source ? source.value.trim() : (all[source.column] ?? '');
-    cells[field] = cell.slice(0, MAX_CELL_LENGTH);
+    if ('value' in source) {
+      cells[field] = { text: source.value.trim() };
+    } else {
+      const text = rowCells[source.column]?.slice(0, MAX_CELL_LENGTH) ?? '';
+      cells[field] = { text, header: headers[source.column] };
+    }
   }
   return cells;
 }
@@ -84,7 +100,7 @@ function validateRow(tag: string, cells: Cells, records: Records): Verdict {
   const given: Partial<Record<Field, unknown>> = {};
   for (const field of FIELDS) {
     const cell = cells[field];
-    if (cell !== undefined) given[field] = COLUMNS[field].read(cell);
+    if (cell) given[field] = COLUMNS[field].read(cell.text, cell.header);
   }
 
   const before = caseWithTag(records, tag);
@@ -118,7 +134,7 @@ function validateRow(tag: string, cells: Cells, records: Records): Verdict {
 
 function describeFault(field: Field, cells: Cells, message: string): string {
   const { header } = COLUMNS[field];
-  const cell = cells[field];
+  const cell = cells[field]?.text;
   if (cell === undefined)
     return `${header} is missing: pick its column, or give one value for all rows.`;
   return cell === ''

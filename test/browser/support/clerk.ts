@@ -95,7 +95,7 @@ function createClerk(page) {
       {
         capacity = 40,
         rate = '6.50',
-        choices = ['Cabin size'],
+        choices = ['Cabin'],
         pieces = {},
       } = {},
     ) {

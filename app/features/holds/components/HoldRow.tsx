@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { releaseHold } from '@domain/commands/holds';
 import { dayOf, formatDay } from '@domain/dates';
 import { type Hold, releaseNoteSchema } from '@domain/hold';
-import { RowButton } from '@app/components/Button';
+import { Button, ButtonRow } from '@app/components/Button';
 import { HOLD_LOOK } from '@app/components/looks';
 import { NoteDialog } from '@app/components/overlays/NoteDialog';
 import { Row } from '@app/components/Row';
@@ -11,7 +12,12 @@ import { Detail, Tag } from '@app/components/Text';
 import { useCommand } from '@app/hooks/useCommand';
 import { useCounter } from '@app/store/hooks';
 
-export function HoldRow({ hold }: { hold: Hold }) {
+interface Props {
+  hold: Hold;
+  onOpenCase?: () => void;
+}
+
+export function HoldRow({ hold, onOpenCase }: Props) {
   const run = useCommand();
   const tag = useCounter(
     ({ records }) => records.cases.get(hold.caseId)?.tag ?? '',
@@ -28,12 +34,28 @@ export function HoldRow({ hold }: { hold: Hold }) {
             {`\nSince ${formatDay(dayOf(hold.openedAt))}`}
           </>
         }
-        end={
-          <RowButton
-            label="Release"
-            accessibilityHint={tag}
-            onPress={() => setReleasing(true)}
-          />
+        below={
+          <View style={styles.buttons}>
+            <ButtonRow>
+              {onOpenCase && (
+                <Button
+                  kind="tinted"
+                  tone="secondary"
+                  small
+                  label="View case"
+                  accessibilityHint={tag}
+                  onPress={onOpenCase}
+                />
+              )}
+              <Button
+                kind="tinted"
+                small
+                label="Release"
+                accessibilityHint={tag}
+                onPress={() => setReleasing(true)}
+              />
+            </ButtonRow>
+          </View>
         }
       />
       {isReleasing && (
@@ -53,3 +75,5 @@ export function HoldRow({ hold }: { hold: Hold }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { marginBottom: 12 } });

@@ -2,11 +2,12 @@ import { EmptyState } from '@app/components/EmptyState';
 import { LargeTitle } from '@app/components/Frame';
 import { byId, GroupedList, listGroup } from '@app/components/GroupedList';
 import { Screen } from '@app/components/Screen';
+import type { ScreenProps } from '@app/navigation/routes';
 import { useCounter } from '@app/store/hooks';
 
 import { HoldRow } from '../components/HoldRow';
 
-export function HoldsScreen() {
+export function HoldsScreen({ navigation }: ScreenProps<'Holds'>) {
   const holds = useCounter(({ records }) => records.holds);
   const longestFirst = [...holds.values()].sort(
     (a, b) => Date.parse(a.openedAt) - Date.parse(b.openedAt),
@@ -20,7 +21,14 @@ export function HoldsScreen() {
             title: 'Open',
             items: longestFirst,
             keyOf: byId,
-            render: hold => <HoldRow hold={hold} />,
+            render: hold => (
+              <HoldRow
+                hold={hold}
+                onOpenCase={() =>
+                  navigation.navigate('Case', { caseId: hold.caseId })
+                }
+              />
+            ),
           }),
         ]}
         empty={

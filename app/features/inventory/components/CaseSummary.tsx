@@ -1,8 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { CaseStatus } from '@domain/availability';
-import { type Case, CATEGORY_NAMES, formatPieces } from '@domain/case';
-import { routeNeeds } from '@domain/rental';
+import {
+  type Case,
+  CATEGORY_NAMES,
+  formatPieces,
+  getFlagNames,
+} from '@domain/case';
 import { Chip } from '@app/components/Chip';
 import { Group } from '@app/components/Group';
 import { IconTile } from '@app/components/Icon';
@@ -19,11 +23,10 @@ export function CaseSummary({
   suitcase: Case;
   status: CaseStatus;
 }) {
-  const { tag, category, cabinSize, roughReady, depositNote, pieces } =
-    suitcase;
+  const { tag, category, depositNote, pieces } = suitcase;
   const { icon, tone } = CATEGORY_LOOKS[category];
   const money = useMoney();
-  const suits = routeNeeds({ needCabin: cabinSize, needRough: roughReady });
+  const flagNames = getFlagNames(suitcase).filter(name => name !== status);
   return (
     <Group>
       <View style={[layout.inline, styles.head]}>
@@ -35,11 +38,12 @@ export function CaseSummary({
             </Heading>
             <Chip label={status} tone={CASE_STATUS_TONES[status]} />
           </View>
-          <Detail>{CATEGORY_NAMES[category]}</Detail>
+          <Detail>
+            {[CATEGORY_NAMES[category], ...flagNames].join(' · ')}
+          </Detail>
         </View>
       </View>
       <Row title="Capacity" value={`${suitcase.capacityL} L`} />
-      {suits.length > 0 && <Row title="Suits" value={suits.join(', ')} />}
       <Row title="Daily rate" value={money(suitcase.dailyRate)} />
       {depositNote !== '' && <Row title="Deposit note" detail={depositNote} />}
       {pieces.length > 0 && (

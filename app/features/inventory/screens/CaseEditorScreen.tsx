@@ -24,7 +24,7 @@ import { PiecesGroup } from '../components/PiecesGroup';
 
 const BLANK: z.input<typeof caseDetailsSchema> = {
   tag: '',
-  category: 'cabin',
+  category: 'medium',
   capacityL: '',
   cabinSize: false,
   roughReady: false,

@@ -33,7 +33,7 @@ export function CaseGroup({ rental }: { rental: Booking | ClosedRental }) {
         <Row {...caseRow} />
       )}
       <Row title="Estimated total" value={money(bookedTotal(rental))} />
-      <SettlementRows rental={rental} backOn={rental.returnedOn} />
+      <SettlementRows rental={rental} returnedOn={rental.returnedOn} />
       {accessoriesOut.length > 0 && (
         <Row title="Pieces given" detail={formatPieces(accessoriesOut)} />
       )}

@@ -3,14 +3,26 @@ import { type Id, reasonSchema } from '@domain/fields';
 import { NoteDialog } from '@app/components/overlays/NoteDialog';
 import { useCommand } from '@app/hooks/useCommand';
 
-export function LostCaseDialog({
-  rentalId,
-  onDismiss,
-}: {
+interface Props {
   rentalId: Id;
+  onSaved?: () => void;
   onDismiss: () => void;
-}) {
+}
+
+export const LOST_CASE_ACTION = {
+  label: 'Case lost or tag unreadable',
+  icon: 'bag-suitcase-off-outline',
+} as const;
+
+export function LostCaseDialog({ rentalId, onSaved, onDismiss }: Props) {
   const run = useCommand();
+
+  async function saveReason(reason: string) {
+    const isSaved = await run(reportLost, { rentalId, reason });
+    if (isSaved) onSaved?.();
+    return isSaved;
+  }
+
   return (
     <NoteDialog
       title="End without a return?"
@@ -21,7 +33,7 @@ export function LostCaseDialog({
         schema: reasonSchema,
       }}
       confirm={{ label: 'Record exception', tone: 'red' }}
-      onConfirm={reason => run(reportLost, { rentalId, reason })}
+      onConfirm={saveReason}
       onDismiss={onDismiss}
     />
   );

@@ -1,5 +1,5 @@
 import type { Day } from '@domain/dates';
-import { actualUse, formatLateness } from '@domain/lateness';
+import { calculateUsage, formatLateness } from '@domain/lateness';
 import { plural } from '@domain/plural';
 import type { Booking, ClosedRental } from '@domain/rental';
 import { Row } from '@app/components/Row';
@@ -9,13 +9,14 @@ import { useMoney } from '@app/store/hooks';
 interface Props {
   rental: Booking | ClosedRental;
   /** Null until the case is back. */
-  backOn: Day | null;
+  returnedOn: Day | null;
 }
 
 /** What there is to settle: the deposit agreed, and the days really used. */
-export function SettlementRows({ rental, backOn }: Props) {
+export function SettlementRows({ rental, returnedOn }: Props) {
   const money = useMoney();
-  const used = backOn === null ? undefined : actualUse(rental, backOn);
+  const usage =
+    returnedOn === null ? undefined : calculateUsage(rental, returnedOn);
   return (
     <>
       {rental.depositAmount !== null && (
@@ -25,15 +26,15 @@ export function SettlementRows({ rental, backOn }: Props) {
           value={money(rental.depositAmount)}
         />
       )}
-      {used && (
+      {usage && (
         <Row
-          title={`Estimate for ${plural(used.days, 'day')} used`}
+          title={`Estimate for ${plural(usage.dayCount, 'day')} used`}
           detail={
-            <Detail colour={used.daysLate > 0 ? 'red' : 'secondary'}>
-              {formatLateness(used.daysLate)}
+            <Detail colour={usage.daysLate > 0 ? 'red' : 'secondary'}>
+              {formatLateness(usage.daysLate)}
             </Detail>
           }
-          value={money(used.estimate)}
+          value={money(usage.estimate)}
         />
       )}
     </>

@@ -4,7 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import {
   addDays,
   type Day,
-  formatDay,
+  formatWeekday,
   type TripDates,
   tripLength,
 } from '@domain/dates';
@@ -14,6 +14,7 @@ import { Button } from '@app/components/Button';
 import { DateField } from '@app/components/fields/DateField';
 import { Group } from '@app/components/Group';
 import { Row, RowFrame } from '@app/components/Row';
+import { useToday } from '@app/hooks/useToday';
 import { layout } from '@app/theme/metrics';
 
 const SHORTCUTS = { '3 days': 3, '5 days': 5, '1 week': 7, '2 weeks': 14 };
@@ -26,6 +27,7 @@ interface Props {
 
 /** The two dates of whichever form is provided around it. */
 export function TripDatesGroup({ hasDeparted, onLengthChange }: Props) {
+  const today = useToday();
   const form = useFormContext<TripDates>();
   const [departDate, returnDate] = useWatch({
     control: form.control,
@@ -58,7 +60,7 @@ export function TripDatesGroup({ hasDeparted, onLengthChange }: Props) {
   return (
     <Group title={days > 0 ? `Dates · ${plural(days, 'day')}` : 'Dates'}>
       {hasDeparted ? (
-        <Row title="Departure date" value={formatDay(departDate)} />
+        <Row title="Departure date" value={formatWeekday(departDate, today)} />
       ) : (
         <DateField
           form={form}

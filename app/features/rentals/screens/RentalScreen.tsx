@@ -14,7 +14,7 @@ import { useRecords } from '@app/store/hooks';
 
 import { DeleteRentalDialog } from '../components/DeleteRentalDialog';
 import { HandoffNotice } from '../components/HandoffNotice';
-import { LostCaseDialog } from '../components/LostCaseDialog';
+import { LOST_CASE_ACTION, LostCaseDialog } from '../components/LostCaseDialog';
 import { NextStep } from '../components/NextStep';
 import { RentalDetails } from '../components/RentalDetails';
 
@@ -42,8 +42,7 @@ export function RentalScreen({ navigation, route }: ScreenProps<'Rental'>) {
     onPress: () => navigation.navigate('Matcher', { rentalId }),
   };
   const lost: Action = {
-    label: 'Case lost or tag unreadable',
-    icon: 'bag-suitcase-off-outline',
+    ...LOST_CASE_ACTION,
     onPress: () => setDialog('lost'),
   };
   const remove: Action = {

@@ -12,10 +12,12 @@ export function ConditionStep(props: StepProps) {
   const { form, draft, wentOut, isLocked } = props;
   const { missing } = assess(draft, wentOut);
 
-  function passAll() {
-    for (const part of PARTS)
+  function passUncheckedParts() {
+    const uncheckedParts = PARTS.filter(part => draft[part] === undefined);
+    for (const part of uncheckedParts) {
       form.setValue(part, 'pass', { shouldDirty: true });
-    form.clearErrors([...PARTS]);
+      form.clearErrors(part);
+    }
   }
 
   return (
@@ -23,7 +25,11 @@ export function ConditionStep(props: StepProps) {
       number={2}
       title="Condition"
       accessory={
-        <HeaderAction label="All pass" onPress={passAll} disabled={isLocked} />
+        <HeaderAction
+          label="All pass"
+          onPress={passUncheckedParts}
+          disabled={isLocked}
+        />
       }
       footnote={isLocked ? 'Verify the tag to unlock this step.' : undefined}
     >

@@ -1,5 +1,5 @@
 import { formatPieces } from '@domain/case';
-import { failedParts, type ReturnOutcome } from '@domain/inspection';
+import { failedParts, PARTS, type ReturnOutcome } from '@domain/inspection';
 import { ENDING_NAMES } from '@domain/rental';
 import { ChoiceRow } from '@app/components/ChoiceRow';
 import { TextField } from '@app/components/fields/TextField';
@@ -11,11 +11,15 @@ export function OutcomeStep({ form, draft, wentOut, isLocked }: StepProps) {
   const { outcome, missing } = assess(draft, wentOut);
   const hasFailed = failedParts(draft).length > 0;
   const isSuggested = !hasFailed && missing.length > 0;
+  const isDecided =
+    outcome === 'exception' ||
+    draft.picked !== undefined ||
+    PARTS.every(part => draft[part] !== undefined);
 
   const option = (value: ReturnOutcome) => ({
     role: 'radio' as const,
     label: ENDING_NAMES[value],
-    checked: !isLocked && outcome === value,
+    checked: isDecided && outcome === value,
     onPress: () => form.setValue('picked', value, { shouldDirty: true }),
   });
 
@@ -45,6 +49,7 @@ export function OutcomeStep({ form, draft, wentOut, isLocked }: StepProps) {
           name="reason"
           label="Reason"
           placeholder="Required"
+          multiline
         />
       )}
     </Step>

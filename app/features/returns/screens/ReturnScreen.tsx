@@ -5,12 +5,17 @@ import { takeBack } from '@domain/commands/returns';
 import type { Booking } from '@domain/rental';
 import { tagMismatch } from '@domain/tags';
 import { Button } from '@app/components/Button';
-import { Row } from '@app/components/Row';
+import { ActionRow, Row } from '@app/components/Row';
 import { Screen } from '@app/components/Screen';
 import { ScrollBody } from '@app/components/ScrollBody';
 import { Step } from '@app/components/Step';
 import { Tag, Text } from '@app/components/Text';
-import { SettlementRows, withBooking } from '@app/features/rentals';
+import {
+  LOST_CASE_ACTION,
+  LostCaseDialog,
+  SettlementRows,
+  withBooking,
+} from '@app/features/rentals';
 import { ScanButton, TagVerify, useTagCapture } from '@app/features/tags';
 import { useAnnouncement } from '@app/hooks/useAnnouncement';
 import { useCommand } from '@app/hooks/useCommand';
@@ -27,14 +32,15 @@ export const ReturnScreen = withBooking<Routes['Return']>(ReturnInspection);
 
 function ReturnInspection({
   booking,
-  reading: broughtAlong,
+  reading: initialReading,
 }: Routes['Return'] & { booking: Booking }) {
   const { id: rentalId, accessoriesOut: wentOut } = booking;
   const { tag } = booking.caseTerms;
   const run = useCommand();
   const finish = useFinish();
   const today = useToday();
-  const [reading, setReading] = useState(broughtAlong);
+  const [reading, setReading] = useState(initialReading);
+  const [isLostDialogOpen, setLostDialogOpen] = useState(false);
   const form = useSchemaForm(returnSchema(wentOut), blankReturn(wentOut));
   const draft = useWatch({ control: form.control }) as ReturnDraft;
   useAnnouncement(reading && `${tag} verified`);
@@ -81,7 +87,7 @@ function ReturnInspection({
               }
               detail={`${booking.traveller} · ${booking.destination}`}
             />
-            <SettlementRows rental={booking} backOn={today} />
+            <SettlementRows rental={booking} returnedOn={today} />
           </Step>
         ) : (
           <TagVerify
@@ -89,12 +95,24 @@ function ReturnInspection({
             tag={tag}
             capture={capture}
             hint="It must be the case that went out."
-          />
+          >
+            <ActionRow
+              {...LOST_CASE_ACTION}
+              onPress={() => setLostDialogOpen(true)}
+            />
+          </TagVerify>
         )}
         <ConditionStep {...step} />
         <OutcomeStep {...step} />
       </ScrollBody>
       {capture.overlays}
+      {isLostDialogOpen && (
+        <LostCaseDialog
+          rentalId={rentalId}
+          onSaved={() => finish.atRental(rentalId)}
+          onDismiss={() => setLostDialogOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -5,7 +5,12 @@ import { Group, HeaderAction } from '@app/components/Group';
 import { LinkRow, Row } from '@app/components/Row';
 
 import { COLUMNS, type Field, FIELDS } from '../caseColumns';
-import { columnName, type Mapping, type Source } from '../mapping';
+import {
+  columnName,
+  getUnusedHeaders,
+  type Mapping,
+  type Source,
+} from '../mapping';
 import type { Table } from '../readTable';
 import { SourceDialog } from './SourceDialog';
 
@@ -21,6 +26,11 @@ const ESSENTIAL: Field[] = ['tag', 'category', 'capacityL', 'dailyRate'];
 export function ColumnsGroup({ table, mapping, onChange }: Props) {
   const [isOpen, setOpen] = useState(ESSENTIAL.some(field => !mapping[field]));
   const [editing, setEditing] = useState<Field>();
+  const unusedHeaders = getUnusedHeaders(table.headers, mapping).map(excerpt);
+  const footnote =
+    unusedHeaders.length > 0
+      ? `Not imported: ${unusedHeaders.join(', ')}.`
+      : undefined;
 
   function describe(source: Source | undefined): string {
     if (!source) return 'Not in the file';
@@ -35,6 +45,7 @@ export function ColumnsGroup({ table, mapping, onChange }: Props) {
     return (
       <Group
         title="Columns"
+        footnote={footnote}
         accessory={
           <HeaderAction label="Change" onPress={() => setOpen(true)} />
         }
@@ -52,7 +63,7 @@ export function ColumnsGroup({ table, mapping, onChange }: Props) {
   }
 
   return (
-    <Group title="Columns">
+    <Group title="Columns" footnote={footnote}>
       {FIELDS.map(field => (
         <LinkRow
           key={field}

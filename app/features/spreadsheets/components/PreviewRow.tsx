@@ -1,4 +1,4 @@
-import { CATEGORY_NAMES, formatPieces } from '@domain/case';
+import { CATEGORY_NAMES, formatPieces, getFlagNames } from '@domain/case';
 import { excerpt } from '@domain/tags';
 import type { Look } from '@app/components/looks';
 import { Row } from '@app/components/Row';
@@ -53,7 +53,12 @@ export function PreviewRow({ row, icon, tone }: Look & { row: PlannedRow }) {
         const { category, capacityL, dailyRate, depositNote, pieces } =
           row.details;
         const summary = `${CATEGORY_NAMES[category]} · ${capacityL} L · ${money(dailyRate)} a day`;
-        return [summary, depositNote, formatPieces(pieces)]
+        return [
+          summary,
+          getFlagNames(row.details).join(' · '),
+          depositNote,
+          formatPieces(pieces),
+        ]
           .filter(Boolean)
           .join('\n');
       }

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
@@ -15,10 +16,19 @@ interface Props {
   /** What a match will do or, while the step is locked, what unlocks it. */
   hint: string;
   isLocked?: boolean;
+  /** Extra rows, after the capture methods. */
+  children?: ReactNode;
 }
 
 /** The step of a handoff or a return that proves which case is on the counter. */
-export function TagVerify({ step, tag, capture, hint, isLocked }: Props) {
+export function TagVerify({
+  step,
+  tag,
+  capture,
+  hint,
+  isLocked,
+  children,
+}: Props) {
   return (
     <Step number={step} title="Verify tag">
       <EmptyState
@@ -36,6 +46,7 @@ export function TagVerify({ step, tag, capture, hint, isLocked }: Props) {
         onEnterManually={capture.enterManually}
         disabled={isLocked}
       />
+      {children}
     </Step>
   );
 }
