@@ -16,10 +16,8 @@ const project = (displayName, platform, folders) => ({
   preset: '@react-native/jest-preset',
   haste: { ...preset.haste, defaultPlatform: platform },
   testMatch: folders.map(folder => `<rootDir>/test/${folder}/**/*.test.ts?(x)`),
-  setupFiles: [
-    'react-native-gesture-handler/jestSetup',
-    './test/support/jestSetup.ts',
-  ],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./test/support/jestSetup.ts'],
   transform: {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },

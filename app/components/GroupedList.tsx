@@ -1,5 +1,5 @@
+import { memo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import type { ReactElement } from 'react';
 
 import { formatCount } from '@domain/plural';
 import { layout } from '@app/theme/metrics';
@@ -49,16 +49,23 @@ interface Props {
   footer?: ReactElement;
   empty?: ReactElement;
   onEndReached?: () => void;
+  /** The number of rows that fill a phone's screen under `header`. */
+  initialRowCount?: number;
 }
 
-const renderCell = ({ item }: { item: Cell }) => (
-  <>
-    {item.isFirst && <GroupHeader title={item.title} />}
-    <Card isFirst={item.isFirst} isLast={item.isLast}>
-      {item.render()}
-    </Card>
-  </>
-);
+// FlatList calls `renderItem` for every mounted row each time it mounts more.
+const CellView = memo(function CellView({ cell }: { cell: Cell }) {
+  return (
+    <>
+      {cell.isFirst && <GroupHeader title={cell.title} />}
+      <Card isFirst={cell.isFirst} isLast={cell.isLast}>
+        {cell.render()}
+      </Card>
+    </>
+  );
+});
+
+const renderCell = ({ item }: { item: Cell }) => <CellView cell={item} />;
 
 /** Grouped cards for lists of any length. */
 export function GroupedList({
@@ -67,6 +74,7 @@ export function GroupedList({
   footer,
   empty,
   onEndReached,
+  initialRowCount = 10,
 }: Props) {
   return (
     <FlatList
@@ -77,7 +85,7 @@ export function GroupedList({
       ListEmptyComponent={empty && <View style={styles.empty}>{empty}</View>}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
-      initialNumToRender={10}
+      initialNumToRender={initialRowCount}
       maxToRenderPerBatch={4}
       windowSize={3}
       tabIndex={0}

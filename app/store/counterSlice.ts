@@ -1,4 +1,9 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  original,
+  type PayloadAction,
+  prepareAutoBatched,
+} from '@reduxjs/toolkit';
 
 import { applyChanges, type Change, changesTo } from '@domain/changes';
 import { ARCHIVED, NO_RECORDS, type Records } from '@domain/records';
@@ -41,15 +46,21 @@ export const counterSlice = createSlice({
     loadFailed(state, { payload }: PayloadAction<LoadFailure>) {
       state.loadFailure = payload;
     },
-    saved(draft, { payload }: PayloadAction<Change[]>) {
-      const state = original(draft) as CounterState;
-      return {
-        ...state,
-        records: applyChanges(state.records, payload),
-        saveCount: state.saveCount + 1,
-        archiveRevision:
-          state.archiveRevision + Number(payload.some(changesTo(...ARCHIVED))),
-      };
+    saved: {
+      // Subscribers are notified on the next frame, so a screen that
+      // navigates away after its save does not render again first.
+      prepare: prepareAutoBatched<Change[]>(),
+      reducer(draft, { payload }: PayloadAction<Change[]>) {
+        const state = original(draft) as CounterState;
+        return {
+          ...state,
+          records: applyChanges(state.records, payload),
+          saveCount: state.saveCount + 1,
+          archiveRevision:
+            state.archiveRevision +
+            Number(payload.some(changesTo(...ARCHIVED))),
+        };
+      },
     },
   },
 });

@@ -1,8 +1,10 @@
 import { test } from './support/clerk';
 
+const TAP_INTERVAL_MS = 200;
+
 test.beforeEach(({ clerk }) => clerk.open('/?sample'));
 
-/** Stops the page's clock, so that the next taps all fall within the double-tap timeout. */
+/** Stops the page's clock, so that the test controls the interval between taps. */
 async function pauseClock(page) {
   const nowMs = await page.evaluate(() => Date.now());
   await page.clock.pauseAt(nowMs + 5000);
@@ -19,6 +21,8 @@ test('the second tap of a double tap on Save return does not close the rental', 
   await pauseClock(page);
 
   await clerk.tap('Save return');
+  await clerk.seesScreen('Rental');
+  await page.clock.runFor(TAP_INTERVAL_MS);
   await clerk.button('Close').click({ force: true });
 
   await page.clock.resume();
@@ -34,6 +38,7 @@ test('the second tap of a double tap on Delete does not confirm the deletion', a
   await pauseClock(page);
 
   await clerk.tap('Delete');
+  await page.clock.runFor(TAP_INTERVAL_MS);
   await clerk.button('Delete rental').click({ force: true });
 
   await page.clock.resume();

@@ -67,6 +67,7 @@ export function ArchiveScreen({
       }
     >
       <GroupedList
+        initialRowCount={7}
         header={
           <>
             <LargeTitle>Archive</LargeTitle>

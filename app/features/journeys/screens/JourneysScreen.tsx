@@ -55,6 +55,7 @@ export function JourneysScreen({ navigation }: ScreenProps<'Journeys'>) {
       }
     >
       <GroupedList
+        initialRowCount={7}
         header={
           <>
             <LargeTitle>Journeys</LargeTitle>

@@ -76,6 +76,7 @@ export function MatcherScreen({ navigation, route }: ScreenProps<'Matcher'>) {
       }
     >
       <GroupedList
+        initialRowCount={5}
         header={
           <>
             <NeedCard journey={rental} need={need} />
