@@ -47,18 +47,6 @@ export function overlap(a: TripDates, b: TripDates): boolean {
   return a.departDate <= b.returnDate && b.departDate <= a.returnDate;
 }
 
-/** Each month that the dates touch, as YYYY-MM. */
-export function monthsOf({ departDate, returnDate }: TripDates): string[] {
-  const months = [];
-  for (let day = departDate; day.slice(0, 7) <= returnDate;) {
-    const month = day.slice(0, 7);
-    months.push(month);
-    if (returnDate.startsWith(month)) break;
-    day = addDays(`${month}-01`, 31);
-  }
-  return months;
-}
-
 /** 15 Jun 2027 */
 export function formatDay(day: Day): string {
   return dayjs.utc(day).format('D MMM YYYY');

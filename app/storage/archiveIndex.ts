@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import type { ArchiveQuery } from '@domain/archive';
 import {
+  type Day,
+  daysBetween,
   getEarlierDay,
   getLaterDay,
-  monthsOf,
   type TripDates,
 } from '@domain/dates';
 import { groupBy } from '@domain/groupBy';
@@ -14,14 +15,24 @@ import { getRentalPeriod } from '@domain/rental';
 import { keyOf, type Manifest, pageNumbers } from './manifest';
 import { decode, type KeyValueStore, readValues } from './values';
 
-// For each case and each month, one key lists the pages worth reading. An index
+// For each case and each week, one key lists the pages worth reading. An index
 // only saves time: a damaged one is left alone, and stands for every page.
 
 const indexSchema = z.array(z.int().min(1));
 
-const caseLabel = (caseId: string) => `case.${caseId}`;
-const monthLabels = (dates: TripDates) =>
-  monthsOf(dates).map(month => `month.${month}`);
+const getCaseLabel = (caseId: string) => `case.${caseId}`;
+
+const getWeekIndex = (day: Day) =>
+  Math.floor(daysBetween('2000-01-01', day) / 7);
+
+function getWeekLabels({ departDate, returnDate }: TripDates): string[] {
+  const labels = [];
+  const lastIndex = getWeekIndex(returnDate);
+  for (let index = getWeekIndex(departDate); index <= lastIndex; index++) {
+    labels.push(`week.${index}`);
+  }
+  return labels;
+}
 
 export function archiveIndex(
   store: KeyValueStore,
@@ -49,7 +60,7 @@ export function archiveIndex(
     if (!manifest.span) return Promise.resolve([]);
     const { departDate, returnDate } = manifest.span;
     return pagesUnder(
-      monthLabels({
+      getWeekLabels({
         departDate: getLaterDay(from, departDate),
         returnDate: getEarlierDay(to, returnDate),
       }),
@@ -59,7 +70,9 @@ export function archiveIndex(
   return {
     /** The pages that may hold an answer, oldest first. */
     async lookUp({ caseId, from, to }: ArchiveQuery): Promise<number[]> {
-      const ofCase = caseId ? await pagesUnder([caseLabel(caseId)]) : undefined;
+      const ofCase = caseId
+        ? await pagesUnder([getCaseLabel(caseId)])
+        : undefined;
       if (collection !== 'closedRentals' || !(from ?? to))
         return ofCase ?? allPages();
       const ofDates = await pagesBetween(from, to);
@@ -71,8 +84,8 @@ export function archiveIndex(
     async entriesFor(placed: [row: RecordOf<Archived>, pageNumber: number][]) {
       const mentions = placed.flatMap(([row, page]) =>
         [
-          caseLabel(row.caseId),
-          ...('departDate' in row ? monthLabels(getRentalPeriod(row)) : []),
+          getCaseLabel(row.caseId),
+          ...('departDate' in row ? getWeekLabels(getRentalPeriod(row)) : []),
         ].map(label => ({ label, page })),
       );
       const byLabel = groupBy(mentions, ({ label }) => label);

@@ -53,7 +53,7 @@ export function pageNumbers(
   );
 }
 
-/** `cases`, `cases.2` or `closedRentals.month.2027-06`; after a restore, `cases@1`. */
+/** `cases`, `cases.2` or `closedRentals.week.1431`; after a restore, `cases@1`. */
 export function keyOf(
   { generation }: Manifest,
   collection: Collection,

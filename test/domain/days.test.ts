@@ -1,37 +1,28 @@
 import { backupIsDue } from '@domain/backupStatus';
 import { noteBackup } from '@domain/commands/settings';
-import { formatTrip, monthsOf, tripLength } from '@domain/dates';
+import { formatTrip, tripLength } from '@domain/dates';
 import { byUrgency, urgencyOf } from '@domain/lateness';
 
 import { june } from '../support/builders';
 import { openCounter } from '../support/counter';
 
-test.each([
-  ['2027-06-10', '2027-06-10', 1, '10 Jun', ['2027-06']],
-  ['2026-03-28', '2026-03-30', 3, '28–30 Mar 2026', ['2026-03']],
-  [
-    '2027-01-31',
-    '2027-03-01',
-    30,
-    '31 Jan – 1 Mar',
-    ['2027-01', '2027-02', '2027-03'],
-  ],
-  [
-    '2027-12-31',
-    '2028-01-01',
-    2,
-    '31 Dec 2027 – 1 Jan 2028',
-    ['2027-12', '2028-01'],
-  ],
+describe.each([
+  ['2027-06-10', '2027-06-10', 1, '10 Jun'],
+  ['2026-03-28', '2026-03-30', 3, '28–30 Mar 2026'],
+  ['2027-01-31', '2027-03-01', 30, '31 Jan – 1 Mar'],
+  ['2027-12-31', '2028-01-01', 2, '31 Dec 2027 – 1 Jan 2028'],
 ])(
-  '%s to %s is %i days, written %s',
-  (departDate, returnDate, days, written, months) => {
+  'a trip from %s to %s',
+  (departDate, returnDate, expectedDayCount, expectedText) => {
     const trip = { departDate, returnDate };
-    expect([
-      tripLength(trip),
-      formatTrip(trip, '2027-06-01'),
-      monthsOf(trip),
-    ]).toEqual([days, written, months]);
+
+    test(`has a length of ${expectedDayCount}`, () => {
+      expect(tripLength(trip)).toBe(expectedDayCount);
+    });
+
+    test(`is formatted as ${expectedText}`, () => {
+      expect(formatTrip(trip, '2027-06-01')).toBe(expectedText);
+    });
   },
 );
 
