@@ -46,6 +46,7 @@ test('damage on the shelf holds a case, which can then be retired but not delete
   await clerk.type({ 'Release note': 'Beyond repair' });
   await clerk.tap('Release hold');
   await clerk.sees(/^Retired$/, 'Past damage and holds', 'Beyond repair');
+  await clerk.seesNo(/^On hold$/);
 });
 
 test('the archive filters by dates and by a deleted case, and forgets a deleted rental', async ({

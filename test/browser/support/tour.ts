@@ -171,6 +171,20 @@ export const TOURS = {
     await stop('restore-dialog', 'Restore this backup?');
   },
 
+  async lookup(clerk, stop) {
+    await clerk.open('/?sample');
+    await clerk.showCamera('X-9999');
+    await clerk.tap('Scan tag');
+    await stop('unknown-tag-dialog', 'Not in the inventory');
+    await clerk.tap('Cancel');
+    for (const rowText of ['Chloé', 'M-0044', 'Chloé'])
+      await clerk.openRow(rowText);
+    await clerk.tap('Close', 'Delete');
+    await stop('delete-case-dialog');
+    await clerk.tap('Delete case');
+    await stop('missing-record', 'has been closed or deleted');
+  },
+
   async longest(clerk, stop) {
     await clerk.open();
     await clerk.addCase(LONG_TAG, {

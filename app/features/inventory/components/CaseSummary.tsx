@@ -31,16 +31,19 @@ export function CaseSummary({
     <Group>
       <View style={[layout.inline, styles.head]}>
         <IconTile name={icon} tone={tone} size={52} />
-        <View style={layout.fill}>
+        <View style={styles.headText}>
           <View style={layout.wrapping}>
             <Heading level={2} variant="title">
               <Tag>{tag}</Tag>
             </Heading>
             <Chip label={status} tone={CASE_STATUS_TONES[status]} />
           </View>
-          <Detail>
-            {[CATEGORY_NAMES[category], ...flagNames].join(' · ')}
-          </Detail>
+          <View style={layout.wrapping}>
+            <Detail>{CATEGORY_NAMES[category]}</Detail>
+            {flagNames.map(name => (
+              <Chip key={name} label={name} />
+            ))}
+          </View>
         </View>
       </View>
       <Row title="Capacity" value={`${suitcase.capacityL} L`} />
@@ -53,4 +56,7 @@ export function CaseSummary({
   );
 }
 
-const styles = StyleSheet.create({ head: { gap: 12, padding: MARGIN } });
+const styles = StyleSheet.create({
+  head: { gap: 12, padding: MARGIN },
+  headText: { flex: 1, gap: 4 },
+});
