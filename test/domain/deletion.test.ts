@@ -108,6 +108,22 @@ test('a case can’t be deleted while a rental or a hold is open, and the archiv
   expect(await counter.released()).toEqual([]);
 });
 
+test('deleting a rental leaves the hold of another rental unchanged', async () => {
+  const otherRentalId = await counter.book(caseId, june(16, 20));
+  await counter.rent(caseId, june(10, 15), DAMAGED);
+  const holdsBefore = counter.holds();
+
+  await counter.must(deleteRental, otherRentalId);
+
+  expect(counter.holds()).toEqual(holdsBefore);
+});
+
+test('deleting a case that was never rented removes its tag from storage', async () => {
+  await counter.must(deleteCase, caseId);
+
+  expect(stored()).not.toContain('C-0042');
+});
+
 test('Delete all data resets settings, and no write on either side of it in the queue survives', async () => {
   await counter.must(saveSettings, {
     ...counter.records.settings,

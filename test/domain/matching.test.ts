@@ -154,3 +154,11 @@ test('Choose checks availability again when it saves', async () => {
     { reason: expect.stringContaining('booked by Ana') },
   ]);
 });
+
+test('a swap does not list the case that is already assigned', async () => {
+  const rentalId = await counter.book(await counter.addCase());
+
+  const result = matchCases(counter.records, counter.rental(rentalId));
+
+  expect(result).toMatchObject({ fitting: [], excluded: [] });
+});

@@ -33,6 +33,14 @@ test('a rental that is still out can’t be closed', async () => {
   await expect(counter.close(rentalId)).rejects.toThrow('Handed out');
 });
 
+test('a Returned rental keeps its tag when the case is retagged', async () => {
+  await counter.takeBack(rentalId);
+
+  await counter.editCase(caseId, { tag: 'C-1000' });
+
+  expect(counter.rental(rentalId).caseTerms.tag).toBe('C-0042');
+});
+
 test('a clean return opens no hold', async () => {
   await counter.takeBack(rentalId);
   expect(eventsSinceHandoff()).toEqual(['return', 'inspection']);
