@@ -5,6 +5,7 @@ import { Button } from '@app/components/Button';
 import { EmptyState } from '@app/components/EmptyState';
 import { Step } from '@app/components/Step';
 import { Tag } from '@app/components/Text';
+import { layout } from '@app/theme/metrics';
 
 import type { TagCapture } from '../useTagCapture';
 import { OtherWays } from './OtherWays';
@@ -57,15 +58,18 @@ export function ScanButton({
   isLocked,
 }: Pick<Props, 'capture' | 'isLocked'>) {
   return (
-    <View style={styles.bar}>
-      {capture.notice}
-      <View style={styles.button}>
-        <Button
-          label="Scan tag"
-          icon="camera-outline"
-          onPress={capture.scan}
-          disabled={isLocked}
-        />
+    // Two views, because Yoga ignores the top margin of a wrapping row's direct child.
+    <View style={layout.fill}>
+      <View style={styles.bar}>
+        {capture.notice}
+        <View style={styles.button}>
+          <Button
+            label="Scan tag"
+            icon="camera-outline"
+            onPress={capture.scan}
+            disabled={isLocked}
+          />
+        </View>
       </View>
     </View>
   );
@@ -73,6 +77,6 @@ export function ScanButton({
 
 // A notice brings its own space above, which the bar already has.
 const styles = StyleSheet.create({
-  bar: { flex: 1, marginTop: -12 },
+  bar: { marginTop: -12 },
   button: { marginTop: 12 },
 });
