@@ -20,6 +20,8 @@
 }
 
 :root {
+  /* The build's fallback for light-dark() needs this declaration. */
+  color-scheme: light dark;
   --accent: light-dark(#0a6a73, #5ccfd8);
   --card: light-dark(#fff, #1c1c1e);
   --tint: light-dark(#dff1f2, #12353a);

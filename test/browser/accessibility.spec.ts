@@ -30,6 +30,22 @@ const SETTINGS = [
 for (const settings of SETTINGS) {
   test.describe(`${settings.colorScheme}, ${settings.viewport.width} wide`, () => {
     test.use(settings);
+
+    // Omits the `clerk` fixture, which fails on the console error that React logs for a crash.
+    test('the crash screen passes axe', async ({ page }) => {
+      await page.goto('/');
+      const inventoryButton = page.getByRole('button', { name: 'Inventory' });
+      await inventoryButton.waitFor();
+      // The inventory search calls `normalize` while rendering.
+      await page.evaluate(() => delete String.prototype.normalize);
+      await inventoryButton.click();
+      await page.getByText('This screen could not be shown.').waitFor();
+
+      const { violations } = await new AxeBuilder({ page }).analyze();
+
+      expect(violations).toEqual([]);
+    });
+
     for (const tour of Object.keys(TOURS)) {
       test(`every stop of the ${tour} tour passes axe and fits`, async ({
         clerk,
