@@ -21,7 +21,8 @@ export interface ArchiveReading<Row> extends Reading<Row> {
   more: () => void;
 }
 
-const PROGRESS_EVERY_MS = 150;
+/** Long enough that an indexed read finishes without rendering a progress bar first. */
+const PROGRESS_INTERVAL_MS = 400;
 
 /** Reads as much of the archive as a list has asked for, and no more. */
 export function useArchive<C extends Archived>(
@@ -65,7 +66,7 @@ export function useArchive<C extends Archived>(
           show('paused');
           await new Promise<void>(resolve => (resume.current = resolve));
           wanted = found.rows.length + step;
-        } else if (Date.now() - shownAt > PROGRESS_EVERY_MS) {
+        } else if (Date.now() - shownAt > PROGRESS_INTERVAL_MS) {
           show('reading');
         }
       }

@@ -8,7 +8,6 @@ import {
   getLaterDay,
   type TripDates,
 } from '@domain/dates';
-import { groupBy } from '@domain/groupBy';
 import type { Archived, RecordOf } from '@domain/records';
 import { getRentalPeriod } from '@domain/rental';
 
@@ -19,6 +18,10 @@ import { decode, type KeyValueStore, readValues } from './values';
 // only saves time: a damaged one is left alone, and stands for every page.
 
 const indexSchema = z.array(z.int().min(1));
+
+/** Returns no pages for an absent index, and undefined for an invalid one. */
+const decodeIndex = (json: string | null | undefined) =>
+  decode(indexSchema, json ?? '[]');
 
 const getCaseLabel = (caseId: string) => `case.${caseId}`;
 
@@ -43,23 +46,17 @@ export function archiveIndex(
 
   const indexKey = (label: string) => keyOf(manifest, collection, label);
 
-  /** Fetches the indexes in one call, and gives a way to look each up. */
-  async function read(labels: string[]) {
-    const values = await readValues(store, labels.map(indexKey));
-    return (label: string) =>
-      decode(indexSchema, values[indexKey(label)] ?? '[]');
-  }
-
-  async function pagesUnder(labels: string[]): Promise<number[]> {
-    const listedUnder = await read(labels);
-    const pages = labels.flatMap(label => listedUnder(label) ?? allPages());
+  async function readPageNumbers(labels: string[]): Promise<number[]> {
+    const keys = labels.map(indexKey);
+    const values = await readValues(store, keys);
+    const pages = keys.flatMap(key => decodeIndex(values[key]) ?? allPages());
     return [...new Set(pages)].sort((a, b) => a - b);
   }
 
   function pagesBetween(from = '', to = '9999'): Promise<number[]> {
     if (!manifest.span) return Promise.resolve([]);
     const { departDate, returnDate } = manifest.span;
-    return pagesUnder(
+    return readPageNumbers(
       getWeekLabels({
         departDate: getLaterDay(from, departDate),
         returnDate: getEarlierDay(to, returnDate),
@@ -71,7 +68,7 @@ export function archiveIndex(
     /** The pages that may hold an answer, oldest first. */
     async lookUp({ caseId, from, to }: ArchiveQuery): Promise<number[]> {
       const ofCase = caseId
-        ? await pagesUnder([getCaseLabel(caseId)])
+        ? await readPageNumbers([getCaseLabel(caseId)])
         : undefined;
       if (collection !== 'closedRentals' || !(from ?? to))
         return ofCase ?? allPages();
@@ -80,24 +77,38 @@ export function archiveIndex(
       return ofDates.filter(page => allowed.has(page));
     },
 
-    /** The index values to write, now that these records lie on these pages. */
-    async entriesFor(placed: [row: RecordOf<Archived>, pageNumber: number][]) {
-      const mentions = placed.flatMap(([row, page]) =>
-        [
-          getCaseLabel(row.caseId),
-          ...('departDate' in row ? getWeekLabels(getRentalPeriod(row)) : []),
-        ].map(label => ({ label, page })),
-      );
-      const byLabel = groupBy(mentions, ({ label }) => label);
-      const listedUnder = await read([...byLabel.keys()]);
+    /** Returns the key of each index that must list the page of `row`. */
+    getKeys(row: RecordOf<Archived>): string[] {
+      const weekLabels =
+        'departDate' in row ? getWeekLabels(getRentalPeriod(row)) : [];
+      return [getCaseLabel(row.caseId), ...weekLabels].map(indexKey);
+    },
+  };
+}
+
+export type IndexUpdate = ReturnType<typeof createIndexUpdate>;
+
+/** Collects additions to the indexes, so that a restore writes each index once and not after every batch. */
+export function createIndexUpdate(store: KeyValueStore) {
+  const pagesByKey = new Map<string, Set<number>>();
+  return {
+    addPage(keys: string[], pageNumber: number) {
+      for (const key of keys) {
+        const pages = pagesByKey.get(key) ?? new Set();
+        pagesByKey.set(key, pages.add(pageNumber));
+      }
+    },
+
+    /** Merges the additions with the stored indexes, and returns the values that changed. */
+    async planEntries() {
+      const values = await readValues(store, [...pagesByKey.keys()]);
       const entries: Record<string, string> = {};
-      for (const [label, own] of byLabel) {
-        const listed = listedUnder(label);
-        const fresh = new Set(
-          own.map(({ page }) => page).filter(page => !listed?.includes(page)),
-        );
-        if (listed && fresh.size > 0)
-          entries[indexKey(label)] = JSON.stringify([...listed, ...fresh]);
+      for (const [key, addedPages] of pagesByKey) {
+        const storedPages = decodeIndex(values[key]);
+        if (!storedPages) continue;
+        const pages = new Set([...storedPages, ...addedPages]);
+        if (pages.size > storedPages.length)
+          entries[key] = JSON.stringify([...pages]);
       }
       return entries;
     },

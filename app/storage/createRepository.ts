@@ -2,13 +2,14 @@ import { applyChanges, type Change } from '@domain/changes';
 import { NO_RECORDS } from '@domain/records';
 import type { Repository } from '@app/services/Repository';
 
+import { createIndexUpdate } from './archiveIndex';
 import { EMPTY_LEDGER, type Ledger, loadLedger } from './loadLedger';
 import { isLeftover, type Manifest, MANIFEST_KEY } from './manifest';
 import { planWrite } from './planWrite';
 import { readArchive } from './readArchive';
 import { type KeyValueStore, splitByKeyLimit } from './values';
 
-/** Each write of a restore also rewrites indexes, so it pays to make few. */
+/** Bounds the number of records that a restore holds in memory. */
 const RECORDS_PER_WRITE = 1000;
 
 const amended = (ledger: Ledger, fields: Partial<Manifest>): Ledger => ({
@@ -46,29 +47,39 @@ export function createRepository(store: KeyValueStore): Repository {
   }
 
   /** Fills the next generation of keys, which nothing reads until it is committed. */
-  async function stage(batches: Parameters<Repository['replace']>[0]) {
+  async function stageRecords(batches: Parameters<Repository['replace']>[0]) {
     const generation = ledger().manifest.generation + 1;
+    const indexUpdate = createIndexUpdate(store);
     let staged = amended(EMPTY_LEDGER, { generation, hasLeftovers: true });
     let records = NO_RECORDS;
-    let waiting: Change[] = [];
+    let pendingChanges: Change[] = [];
 
-    async function flush() {
-      if (waiting.length === 0) return;
-      const { entries, next } = await planWrite(store, staged, waiting);
-      // Staged values are unreachable until the commit, so these writes need not be atomic.
+    // Staged values are unreachable until the commit, so these writes need not be atomic.
+    async function writeEntries(entries: Record<string, string>) {
       for (const chunk of splitByKeyLimit(Object.entries(entries))) {
         await store.setMany(Object.fromEntries(chunk));
       }
+    }
+
+    async function flushChanges() {
+      const { entries, next } = await planWrite(
+        store,
+        staged,
+        pendingChanges,
+        indexUpdate,
+      );
+      await writeEntries(entries);
       staged = next;
-      records = applyChanges(records, waiting);
-      waiting = [];
+      records = applyChanges(records, pendingChanges);
+      pendingChanges = [];
     }
 
     for await (const batch of batches) {
-      waiting = waiting.concat(batch);
-      if (waiting.length >= RECORDS_PER_WRITE) await flush();
+      pendingChanges = pendingChanges.concat(batch);
+      if (pendingChanges.length >= RECORDS_PER_WRITE) await flushChanges();
     }
-    await flush();
+    await flushChanges();
+    await writeEntries(await indexUpdate.planEntries());
     return { staged, records };
   }
 
@@ -82,8 +93,15 @@ export function createRepository(store: KeyValueStore): Repository {
 
     async save(changes) {
       await sweep();
-      const { entries, next } = await planWrite(store, ledger(), changes);
-      await commit(next, entries);
+      const indexUpdate = createIndexUpdate(store);
+      const { entries, next } = await planWrite(
+        store,
+        ledger(),
+        changes,
+        indexUpdate,
+      );
+      const indexEntries = await indexUpdate.planEntries();
+      await commit(next, { ...entries, ...indexEntries });
     },
 
     async clear() {
@@ -98,7 +116,7 @@ export function createRepository(store: KeyValueStore): Repository {
       await sweep();
       await commit(amended(ledger(), { hasLeftovers: true }));
       try {
-        const { staged, records } = await stage(batches);
+        const { staged, records } = await stageRecords(batches);
         await commit(staged);
         return records;
       } finally {

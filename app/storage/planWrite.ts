@@ -8,18 +8,22 @@ import {
 } from '@domain/records';
 import { getRentalPeriod } from '@domain/rental';
 
-import { archiveIndex, widenSpan } from './archiveIndex';
+import { archiveIndex, type IndexUpdate, widenSpan } from './archiveIndex';
 import type { Ledger } from './loadLedger';
 import { keyOf, type Manifest } from './manifest';
 import { editPages, type Shelf } from './pages';
 import { readPages } from './readArchive';
 import type { KeyValueStore } from './values';
 
-/** The values that carry out the changes, and the ledger once they are written. */
+/**
+ * Returns the page values that apply `changes`, and the ledger after they are written.
+ * Adds the page of each new archive record to `indexUpdate`.
+ */
 export async function planWrite(
   store: KeyValueStore,
   { manifest, ...ledger }: Ledger,
   changes: Change[],
+  indexUpdate: IndexUpdate,
 ) {
   const entries: Record<string, string> = {};
   const pageCounts = { ...manifest.pageCounts };
@@ -56,10 +60,10 @@ export async function planWrite(
       own,
     );
     edited.forEach((page, number) => put(collection, number, page.rows));
-    Object.assign(
-      entries,
-      await archiveIndex(store, manifest, collection).entriesFor(placed),
-    );
+    const index = archiveIndex(store, manifest, collection);
+    for (const [row, pageNumber] of placed) {
+      indexUpdate.addPage(index.getKeys(row), pageNumber);
+    }
   }
 
   const closedCount = closedCountAfter(manifest.closedCount, changes);

@@ -28,7 +28,7 @@ export interface Label {
   fontSize: number;
 }
 
-export interface Misfit {
+interface Misfit {
   tag: string;
   problem: string;
 }
