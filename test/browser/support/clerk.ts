@@ -92,12 +92,7 @@ function createClerk(page) {
     /** From the home screen, and back to it. */
     async addCase(
       tag,
-      {
-        capacity = 40,
-        rate = '6.50',
-        choices = ['Cabin'],
-        pieces = {},
-      } = {},
+      { capacity = 40, rate = '6.50', choices = ['Cabin'], pieces = {} } = {},
     ) {
       await clerk.tap('Inventory', 'Add case', ...choices);
       await clerk.type({ Tag: tag, Capacity: capacity, 'Daily rate': rate });
