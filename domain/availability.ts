@@ -11,7 +11,7 @@ import type { Id } from './fields';
 import type { Hold } from './hold';
 import { bookingsOf, holderOf, holdsOf } from './lookups';
 import type { Records } from './records';
-import type { Booking } from './rental';
+import { type Booking, getRentalPeriod } from './rental';
 
 export type Obstacle =
   | { kind: 'handed out' | 'date clash'; rental: Booking }
@@ -35,14 +35,6 @@ export function obstaclesTo(
     obstacles.push({ kind: 'on hold', hold });
   if (records.cases.get(caseId)?.retired) obstacles.push({ kind: 'retired' });
   return obstacles;
-}
-
-/** Moves a future `departDate` back to `today`: an early handoff occupies the case from today. */
-function extendTripToToday<Dates extends TripDates>(
-  rental: Dates,
-  today: Day,
-): Dates {
-  return today < rental.departDate ? { ...rental, departDate: today } : rental;
 }
 
 /** What would stop this booking's case from leaving the counter today. */
@@ -69,10 +61,9 @@ export function handoffObstacle(
 export function clashingBookings(
   records: Records,
   booking: Booking,
-  today: Day,
 ): Booking[] {
   const clashes = obstaclesTo(records, booking.caseId, booking).flatMap(each =>
-    'rental' in each && overlap(extendTripToToday(each.rental, today), booking)
+    'rental' in each && overlap(getRentalPeriod(each.rental), booking)
       ? [each.rental]
       : [],
   );

@@ -65,7 +65,7 @@ export function changeDates(
   }
 
   const moved = { ...rental, departDate, returnDate };
-  const clashes = clashingBookings(records, moved, context.today);
+  const clashes = clashingBookings(records, moved);
   const inTheWay = clashes.find(
     ({ id, status }) => status !== 'assigned' || !displace.includes(id),
   );

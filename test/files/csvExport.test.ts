@@ -10,22 +10,7 @@ import {
 
 import { aCase, textOf } from '../support/builders';
 import { openCounter } from '../support/counter';
-import { parseCases, planCsvImport } from '../support/csv';
-
-const CASES = [
-  aCase({
-    tag: 'K-7',
-    depositNote: '€40, pièce d’identité',
-    pieces: [{ name: 'Lock', qty: 1 }],
-  }),
-  aCase({
-    tag: '007',
-    category: 'trunk',
-    capacityL: 120,
-    cabinSize: false,
-    roughReady: true,
-  }),
-];
+import { CASES, parseCases, planCsvImport } from '../support/csv';
 
 test('any cases import back unchanged', async () => {
   const awkward = [

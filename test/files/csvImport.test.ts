@@ -7,7 +7,7 @@ import { readTable } from '@app/features/spreadsheets/readTable';
 
 import { aCase, aFile } from '../support/builders';
 import { openCounter } from '../support/counter';
-import { parseCases, planCsvImport } from '../support/csv';
+import { CASES, parseCases, planCsvImport } from '../support/csv';
 
 const ROWS = [
   [
@@ -33,28 +33,6 @@ const ROWS = [
     'no',
   ],
   ['007', 'trunk', '120', 'no', 'yes', '12.00', 'Größe prüfen', '', 'yes'],
-];
-const CASES = [
-  aCase({
-    tag: 'K-7',
-    capacityL: 36,
-    dailyRate: '5.25',
-    depositNote: '€40, pièce d’identité',
-    pieces: [
-      { name: 'Lock', qty: 1 },
-      { name: 'Shoe bag', qty: 2 },
-    ],
-  }),
-  aCase({
-    tag: '007',
-    category: 'trunk',
-    capacityL: 120,
-    cabinSize: false,
-    roughReady: true,
-    dailyRate: '12.00',
-    depositNote: 'Größe prüfen',
-    retired: true,
-  }),
 ];
 const csv = (rows = ROWS, options = {}) =>
   Papa.unparse(rows, { newline: '\n', ...options });

@@ -3,7 +3,30 @@ import { recogniseColumns } from '@app/features/spreadsheets/mapping';
 import { planImport } from '@app/features/spreadsheets/planImport';
 import { readTable } from '@app/features/spreadsheets/readTable';
 
-import { aFile } from './builders';
+import { aCase, aFile } from './builders';
+
+export const CASES = [
+  aCase({
+    tag: 'K-7',
+    capacityL: 36,
+    dailyRate: '5.25',
+    depositNote: '€40, pièce d’identité',
+    pieces: [
+      { name: 'Lock', qty: 1 },
+      { name: 'Shoe bag', qty: 2 },
+    ],
+  }),
+  aCase({
+    tag: '007',
+    category: 'trunk',
+    capacityL: 120,
+    cabinSize: false,
+    roughReady: true,
+    dailyRate: '12.00',
+    depositNote: 'Größe prüfen',
+    retired: true,
+  }),
+];
 
 export async function planCsvImport(
   content,

@@ -14,7 +14,6 @@ import { Screen } from '@app/components/Screen';
 import { ScrollBody } from '@app/components/ScrollBody';
 import { useCommand } from '@app/hooks/useCommand';
 import { useSchemaForm } from '@app/hooks/useSchemaForm';
-import { useToday } from '@app/hooks/useToday';
 import { useFinish } from '@app/navigation/useFinish';
 import { useMoney, useRecords } from '@app/store/hooks';
 
@@ -26,7 +25,6 @@ export const ChangeDatesScreen = withBooking(ChangeDates);
 function ChangeDates({ booking }: { booking: Booking }) {
   const { id: rentalId, departDate, returnDate } = booking;
   const records = useRecords();
-  const today = useToday();
   const money = useMoney();
   const run = useCommand();
   const finish = useFinish();
@@ -37,7 +35,7 @@ function ChangeDates({ booking }: { booking: Booking }) {
     useWatch({ control: form.control }),
   );
   const clashes = dates
-    ? clashingBookings(records, { ...booking, ...dates }, today)
+    ? clashingBookings(records, { ...booking, ...dates })
     : [];
   const isBlocked = clashes.some(({ status }) => status !== 'assigned');
   const clashText = clashes.map(describeClash).join(' ');
